@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../theme/theme';
+import { radius, space, TINTS, type Tint } from '../theme/tokens';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
+
+const TINT_ICONS: Record<Tint, IconName> = {
+  accent: 'info',
+  neutral: 'info',
+  amber: 'alert',
+  green: 'check',
+  red: 'error',
+};
+
+export interface Message {
+  tint: Tint;
+  text: string;
+}
+
+interface Props extends Message {
+  title?: string;
+  icon?: IconName;
+  /** For news that a screen reader should say as it appears. */
+  announce?: boolean;
+  testID?: string;
+  children?: ReactNode;
+}
+
+export function Callout({
+  tint,
+  title,
+  text,
+  icon = TINT_ICONS[tint],
+  announce,
+  testID,
+  children,
+}: Props): ReactNode {
+  const { colors, textScale } = useTheme();
+  const { ink, soft } = TINTS[tint];
+  useAnnouncement(announce ? `${title ?? ''} ${text}`.trim() : null);
+  return (
+    <View testID={testID} style={[styles.callout, { backgroundColor: colors[soft] }]}>
+      <View style={styles.message} role={announce ? 'alert' : undefined}>
+        <View style={[styles.icon, { height: 20 * textScale }]}>
+          <Icon name={icon} color={ink} />
+        </View>
+        <View style={styles.words}>
+          {title !== undefined && (
+            <Text strong color={ink}>
+              {title}
+            </Text>
+          )}
+          <Text variant="small">{text}</Text>
+        </View>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  callout: { padding: space.md, gap: space.md, borderRadius: radius.md },
+  message: { flexDirection: 'row', gap: space.sm },
+  icon: { justifyContent: 'center' },
+  words: { flex: 1, gap: space.xs },
+});

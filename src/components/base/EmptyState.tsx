@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { makeStyles } from '../theme/theme';
+import { radius, space } from '../theme/tokens';
+import { Icon, type IconName } from './Icon';
+import { Heading, Text } from './Text';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  text: string;
+  children: ReactNode;
+}
+
+export function EmptyState({ icon, title, text, children }: Props): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.state}>
+      <View style={styles.emblem}>
+        <Icon name={icon} color="accent" size={32} />
+      </View>
+      <Heading style={[styles.centred, styles.title]}>{title}</Heading>
+      <Text variant="small" color="muted" style={styles.centred}>
+        {text}
+      </Text>
+      <View style={styles.actions}>{children}</View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  state: { alignSelf: 'center', width: '100%', maxWidth: 340, paddingVertical: space.xxl, gap: space.md },
+  emblem: {
+    alignSelf: 'center',
+    padding: space.lg,
+    borderRadius: radius.lg,
+    backgroundColor: colors.accentSoft,
+  },
+  title: { alignSelf: 'center', maxWidth: '78%' },
+  centred: { textAlign: 'center' },
+  actions: { marginTop: space.md, gap: space.md },
+}));

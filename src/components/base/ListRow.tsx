@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space, type ColorName } from '../theme/tokens';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  title: string;
+  detail?: string;
+  icon?: IconName;
+  color?: ColorName;
+  /** Set on a row that folds, rather than leads elsewhere. */
+  expanded?: boolean;
+  onPress: () => void;
+  testID?: string;
+}
+
+export function ListRow({ title, detail, icon, color, expanded, ...rest }: Props): ReactNode {
+  return (
+    <Touchable style={styles.row} aria-expanded={expanded} {...rest}>
+      {icon && <Icon name={icon} color={color ?? 'accent'} size={20} />}
+      <View style={styles.words}>
+        <Text strong color={color}>
+          {title}
+        </Text>
+        {Boolean(detail) && (
+          <Text variant="small" color="muted">
+            {detail}
+          </Text>
+        )}
+      </View>
+      <Icon name={expanded === undefined ? 'forward' : expanded ? 'collapse' : 'expand'} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 52,
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    outlineOffset: -3,
+  },
+  words: { flex: 1 },
+});

@@ -1,0 +1,118 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { labInWords } from '../../utils/dosing/readLab';
+import type { Adjustment, CalcResult, StopOrder } from '../../utils/dosing/result';
+import { formatCount } from '../../utils/format';
+import { noticeText, SEVERITY, type Severity } from '../../utils/wording/notices';
+import { inputsInWords, stepsOf } from '../../utils/wording/result';
+import { sourceTag } from '../../utils/wording/source';
+import { ZONE_NAMES } from '../../utils/wording/tiers';
+import { Callout } from '../base/Callout';
+import { Icon } from '../base/Icon';
+import { Text } from '../base/Text';
+import { Inline } from '../layout/Row';
+import { zoneLook } from '../table/zoneLook';
+import { makeStyles, useTheme } from '../theme/theme';
+import { radius, space, type Tint } from '../theme/tokens';
+import { DoseStep } from './DoseStep';
+
+const TINT: Record<Severity, Tint> = {
+  danger: 'red',
+  instruction: 'accent',
+  caution: 'amber',
+  info: 'neutral',
+};
+
+function LabBand({ result }: { result: Adjustment | StopOrder }): ReactNode {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const look = zoneLook(result.zone);
+  return (
+    <Inline
+      spread
+      accessible
+      style={[styles.band, { backgroundColor: colors[look.soft], borderColor: colors[look.fill] }]}
+    >
+      <Text strong>{labInWords(result.lab, result.labType)}</Text>
+      <Inline>
+        <Icon name={look.icon} color={look.ink} size={16} />
+        <Text variant="small" strong color={look.ink}>
+          {ZONE_NAMES[result.zone]}
+        </Text>
+      </Inline>
+    </Inline>
+  );
+}
+
+/** The readout. It takes a whole result, so it cannot draw a dose without naming the source. */
+export function DoseCard({ result, idPrefix }: { result: CalcResult; idPrefix: string }): ReactNode {
+  const styles = useStyles();
+  const notices = (severity: Severity): ReactNode =>
+    result.notices
+      .filter((notice) => SEVERITY[notice.kind] === severity)
+      .map((notice, index) => (
+        <Callout
+          key={index}
+          tint={TINT[severity]}
+          icon={severity === 'danger' ? 'call' : undefined}
+          text={noticeText(notice, result.labType)}
+        />
+      ));
+  // These may fall below the fold, so the readout points to them.
+  const toRead = result.notices.filter(({ kind }) =>
+    ['instruction', 'caution'].includes(SEVERITY[kind]),
+  ).length;
+  return (
+    <View testID={`${idPrefix}-result`} style={styles.result}>
+      {notices('danger')}
+      <View style={styles.readout}>
+        {result.kind !== 'start' && <LabBand result={result} />}
+        <Inline spread accessible style={styles.head}>
+          <Text variant="caption" color="onReadoutMuted" testID={`${idPrefix}-source-name`}>
+            {`${result.source.protocolName} · ${sourceTag(result.source)}`}
+          </Text>
+          {toRead > 0 && (
+            <Text variant="caption" strong color="onReadoutCaution">
+              {`Read ${formatCount(toRead, 'note')} below`}
+            </Text>
+          )}
+        </Inline>
+        {stepsOf(result).map((step) => (
+          <View key={step.id} style={styles.step}>
+            <DoseStep step={step} testID={`${idPrefix}-${step.id}`} />
+          </View>
+        ))}
+        <View accessible style={styles.foot}>
+          {inputsInWords(result).map((line, index) => (
+            <Text key={index} variant="small" color="onReadout">
+              {line}
+            </Text>
+          ))}
+        </View>
+      </View>
+      {notices('instruction')}
+      {notices('caution')}
+      {notices('info')}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  result: { gap: space.sm },
+  readout: { borderRadius: radius.lg, backgroundColor: colors.readout },
+  band: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderWidth: 1,
+    borderTopLeftRadius: radius.lg,
+    borderTopRightRadius: radius.lg,
+  },
+  head: { paddingHorizontal: space.lg, paddingTop: space.md },
+  step: {
+    marginHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.readoutLine,
+  },
+  foot: { paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.md },
+}));

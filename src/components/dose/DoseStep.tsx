@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Step } from '../../utils/wording/result';
+import { Icon } from '../base/Icon';
+import { Tag } from '../base/Tag';
+import { Text } from '../base/Text';
+import { Inline } from '../layout/Row';
+import { space } from '../theme/tokens';
+
+/** One step of a dose, drawn for the readout's dark ground. */
+export function DoseStep({ step, testID }: { step: Step; testID: string }): ReactNode {
+  if (step.kind === 'stop') {
+    return (
+      <View accessible testID={testID} style={styles.stop}>
+        <Icon name="stop" color="onReadoutAlarm" size={36} />
+        <Text variant="title" color="onReadoutAlarm">
+          {step.label}
+        </Text>
+        <Text variant="small" color="onReadout">
+          {step.text}
+        </Text>
+      </View>
+    );
+  }
+  const isHold = step.id === 'hold';
+  const label = (
+    <Text variant="small" strong color={isHold ? 'onReadoutAlarm' : 'onReadoutMuted'}>
+      {step.label}
+    </Text>
+  );
+  if (step.kind === 'line') {
+    return (
+      <Inline spread accessible>
+        {label}
+        <Text strong color="onReadout" testID={testID}>
+          {step.text}
+        </Text>
+      </Inline>
+    );
+  }
+  const color = isHold ? 'onReadoutAlarm' : 'onReadout';
+  return (
+    <View accessible>
+      {label}
+      <Inline spread testID={testID}>
+        <Text variant="figure" color={color}>
+          {step.amount}{' '}
+          <Text variant="value" color={color} style={styles.unit}>
+            {step.unit}{' '}
+          </Text>
+        </Text>
+        {step.capApplied && <Tag text="cap applied" tint="amber" />}
+      </Inline>
+      {step.details.map((detail, index) => (
+        <Text key={index} variant="small" color="onReadout">
+          {detail}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stop: { gap: space.sm, paddingVertical: space.sm },
+  // On phones a nested line height would apply to the whole line and clip the figure.
+  unit: { lineHeight: undefined },
+});

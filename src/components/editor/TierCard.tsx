@@ -1,0 +1,114 @@
+import { memo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { TierDraft } from '../../utils/draft/draft';
+import { keptAsNote, withTierChange, withTiers } from '../../utils/draft/editDraft';
+import type { Feedback } from '../../utils/draft/feedback';
+import type { TierField } from '../../utils/protocol/issues';
+import type { Zone } from '../../utils/protocol/tiers';
+import { Button } from '../base/Button';
+import { Callout } from '../base/Callout';
+import { ConfirmDialog } from '../base/ConfirmDialog';
+import { FoldBody } from '../base/Fold';
+import { Icon } from '../base/Icon';
+import { Touchable } from '../base/Touchable';
+import { useReveal } from '../layout/reveal';
+import { Row } from '../layout/Row';
+import { zoneLook } from '../table/zoneLook';
+import { useTheme } from '../theme/theme';
+import { space } from '../theme/tokens';
+import type { Edit } from './binding';
+import { TierFields } from './TierFields';
+import { TierSummary } from './TierSummary';
+
+interface Props {
+  tier: TierDraft;
+  zone: Zone | null;
+  labUnit: string;
+  feedback: Feedback;
+  open: boolean;
+  onOpen: (id: string | null) => void;
+  edit: Edit;
+}
+
+export const TierCard = memo(function TierCard({
+  tier,
+  zone,
+  labUnit,
+  feedback,
+  open,
+  onOpen,
+  edit,
+}: Props): ReactNode {
+  const { colors } = useTheme();
+  // Opening one tier closes another, which may pull this one out of view.
+  const head = useReveal(Number(open));
+  const [removing, setRemoving] = useState(false);
+  const onChange = (change: Partial<TierDraft>): void =>
+    edit((draft) => withTierChange(draft, tier.id, change));
+  const remove = (): void =>
+    edit((draft) =>
+      withTiers(
+        draft,
+        draft.tiers.filter(({ id }) => id !== tier.id),
+      ),
+    );
+  return (
+    <View ref={feedback.target ? undefined : head} collapsable={false} testID="tier-card">
+      <View style={[styles.edge, { backgroundColor: colors[zoneLook(zone).fill] }]} />
+      <Touchable
+        aria-expanded={open}
+        testID="tier-summary"
+        onPress={() => onOpen(open ? null : tier.id)}
+        style={styles.head}
+      >
+        <TierSummary draft={tier} issues={open ? [] : feedback.issues} />
+        <Icon name={open ? 'collapse' : 'expand'} />
+      </Touchable>
+      {open && (
+        <FoldBody>
+          {(Object.keys(tier.unread) as TierField[]).map((field) => (
+            <Callout
+              key={field}
+              tint="amber"
+              text={`The sheet says “${tier.unread[field]}”. Enter what it means below, or keep its words.`}
+            >
+              <Button
+                label="Keep as a note"
+                look="outlined"
+                compact
+                onPress={() => onChange(keptAsNote(tier, field))}
+                testID="tier-keep-as-note"
+              />
+            </Callout>
+          ))}
+          <TierFields tier={tier} feedback={feedback} onChange={onChange} labUnit={labUnit} />
+          <Row>
+            <Button
+              label="Remove"
+              icon="delete"
+              look="outlined"
+              compact
+              onPress={() => setRemoving(true)}
+              testID="tier-remove"
+            />
+            <Button label="Done" compact onPress={() => onOpen(null)} testID="tier-done" />
+          </Row>
+        </FoldBody>
+      )}
+      {removing && (
+        <ConfirmDialog
+          title="Remove this tier?"
+          text="Its figures will be cleared from the draft."
+          confirmLabel="Remove"
+          onConfirm={remove}
+          onCancel={() => setRemoving(false)}
+        />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  edge: { position: 'absolute', left: 0, top: 0, bottom: 0, width: space.xs },
+  head: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md, outlineOffset: -3 },
+});

@@ -1,0 +1,28 @@
+import { useCallback, useState, type ComponentType, type ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../base/Text';
+import { space } from '../theme/tokens';
+
+/** Goes last in a scrolling screen, so that it covers nothing and moves nothing. Without a banner it takes no space. */
+export function AdSlot({
+  Banner,
+}: {
+  Banner: ComponentType<{ onUnavailable: () => void }> | null;
+}): ReactNode {
+  const [unavailable, setUnavailable] = useState(false);
+  const collapse = useCallback(() => setUnavailable(true), []);
+  if (!Banner || unavailable) return null;
+  return (
+    <ErrorBoundary fallback={null}>
+      <View testID="ad-slot" style={styles.slot}>
+        <Text variant="caption" color="muted">
+          Advertisement
+        </Text>
+        <Banner onUnavailable={collapse} />
+      </View>
+    </ErrorBoundary>
+  );
+}
+
+const styles = StyleSheet.create({ slot: { marginTop: space.lg, alignItems: 'center', gap: space.xs } });

@@ -1,0 +1,89 @@
+import type { ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  Platform,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '../base/Button';
+import { Callout, type Message } from '../base/Callout';
+import { Heading } from '../base/Text';
+import { useTheme } from '../theme/theme';
+import { space } from '../theme/tokens';
+import { Inline } from './Row';
+
+export interface FrameProps {
+  title?: string;
+  onBack?: () => void;
+  /** Sits in the header, where the keyboard cannot cover it. */
+  action?: ReactNode;
+  /** Stays in view under the header. */
+  message?: Message | null;
+  /** For two panes. */
+  wide?: boolean;
+  /** For a screen with no tab bar under it. */
+  standalone?: boolean;
+}
+
+export function columnStyle(wide: boolean | undefined): StyleProp<ViewStyle> {
+  return [styles.column, wide && styles.wide];
+}
+
+/** Owns the safe areas, the header and the room that the keyboard takes. */
+export function ScreenFrame({
+  title,
+  onBack,
+  action,
+  message,
+  wide,
+  standalone,
+  children,
+}: FrameProps & { children: ReactNode }): ReactNode {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const padding = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: standalone ? insets.bottom : 0,
+  };
+  return (
+    // Edge to edge, Android no longer resizes the window for the keyboard. On iOS the scroll view makes room.
+    <KeyboardAvoidingView behavior="padding" enabled={Platform.OS === 'android'} style={styles.fill}>
+      <View role="main" testID="screen" style={[styles.fill, padding, { backgroundColor: colors.ground }]}>
+        {title !== undefined && (
+          <Inline spread style={[columnStyle(wide), styles.header]}>
+            <View style={[styles.lead, onBack && styles.leadWithBack]}>
+              {onBack && (
+                <IconButton icon="back" label="Back" color="accent" onPress={onBack} testID="back" />
+              )}
+              <Heading level={1} variant="title">
+                {title}
+              </Heading>
+            </View>
+            {action}
+          </Inline>
+        )}
+        {message && (
+          <View style={[columnStyle(wide), styles.message]}>
+            <Callout {...message} announce testID="screen-message" />
+          </View>
+        )}
+        {children}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { width: '100%', maxWidth: 680, alignSelf: 'center', paddingHorizontal: space.lg },
+  wide: { maxWidth: 1040 },
+  header: { minHeight: 56, paddingVertical: space.xs, alignContent: 'center' },
+  lead: { flexDirection: 'row', alignItems: 'center', flexShrink: 1 },
+  leadWithBack: { marginLeft: -space.md },
+  message: { paddingBottom: space.sm },
+});
