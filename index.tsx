@@ -1,0 +1,8 @@
+import { registerRootComponent } from 'expo';
+import * as SplashScreen from 'expo-splash-screen';
+import { App } from './App';
+import { deviceServices } from './src/services/device/deviceServices';
+
+void SplashScreen.preventAutoHideAsync();
+
+registerRootComponent(() => <App services={deviceServices} onReady={SplashScreen.hide} />);

@@ -1,0 +1,52 @@
+import { useCallback, useState, type ReactNode } from 'react';
+import { Button } from '../../components/base/Button';
+import { Recount } from '../../components/dose/Recount';
+import { SourceCard } from '../../components/dose/SourceCard';
+import { Working } from '../../components/dose/Working';
+import { NomogramTable } from '../../components/table/NomogramTable';
+import { RangeStrip } from '../../components/table/RangeStrip';
+import { useApp } from '../../services/appContext';
+import type { Calculation } from '../../utils/dosing/calculation';
+import type { Rate } from '../../utils/dosing/result';
+import { sourceOf } from '../../utils/protocol/source';
+import type { ScreenProps } from '../navigation/routes';
+import { CalculatorScreen } from './CalculatorScreen';
+
+export function AdjustScreen({ navigation }: ScreenProps<'Adjust'>): ReactNode {
+  const { actions } = useApp().patient.getState();
+  const viewTable = useCallback((id: string) => navigation.navigate('Reference', { id }), [navigation]);
+  // Each round starts the screen afresh: at the top, with the cursor in the lab field.
+  const [round, setRound] = useState(0);
+
+  const nextRound = (rate: Rate): void => {
+    actions.carryRate(rate.unitsPerHour);
+    setRound(round + 1);
+  };
+
+  const renderDetail = ({ result: answer, request: { protocol } }: Calculation): ReactNode => {
+    const result = answer?.kind === 'start' ? null : answer;
+    return (
+      <>
+        <RangeStrip protocol={protocol} lab={result?.lab} />
+        <NomogramTable protocol={protocol} matchedTierId={result?.tier.id} testID="adjust-table" />
+        <SourceCard
+          source={result?.source ?? sourceOf(protocol)}
+          onViewTable={viewTable}
+          testID={result ? 'adjust-source' : 'table-source'}
+        />
+        {result && <Working lines={result.working} idPrefix="adjust" />}
+        {result && <Recount result={result} onRecount={actions.recount} />}
+        {result?.kind === 'adjust' && !result.rate.unitsPerHour.isZero() && (
+          <Button
+            label="Next lab value at this rate"
+            icon="next"
+            onPress={() => nextRound(result.rate)}
+            testID="adjust-next-round"
+          />
+        )}
+      </>
+    );
+  };
+
+  return <CalculatorScreen key={round} title="Adjust" mode="adjust" renderDetail={renderDetail} />;
+}

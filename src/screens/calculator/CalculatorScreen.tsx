@@ -1,0 +1,89 @@
+import { memo, useCallback, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { Button } from '../../components/base/Button';
+import { Answer } from '../../components/dose/Answer';
+import { ConfirmBanner } from '../../components/dose/ConfirmBanner';
+import { EmptyReadout } from '../../components/dose/EmptyReadout';
+import { PatientForm } from '../../components/dose/PatientForm';
+import { Panes } from '../../components/layout/Panes';
+import { Screen } from '../../components/layout/Screen';
+import { useApp, useProtocol } from '../../services/appContext';
+import { findProtocol } from '../../services/stores/protocolStore';
+import type { Calculation, Mode } from '../../utils/dosing/calculation';
+import { PrivacyCover } from './PrivacyCover';
+import { ProtocolSelect } from './ProtocolSelect';
+import { useCalculation } from './useCalculation';
+
+interface BodyProps {
+  mode: Mode;
+  /** What follows the dose. */
+  renderDetail: (calculation: Calculation) => ReactNode;
+}
+
+const Body = memo(function Body({ mode, renderDetail }: BodyProps): ReactNode {
+  const { patient, protocols } = useApp();
+  const { protocolId, actions } = useStore(patient);
+  const chosen = useProtocol(protocolId);
+  const lacksTiers = mode === 'adjust' && chosen?.tiers.length === 0;
+  const calculation = useCalculation(mode, lacksTiers ? null : chosen, patient);
+  const select = useCallback(
+    (id: string) => actions.selectProtocol(findProtocol(protocols.getState(), id)),
+    [actions, protocols],
+  );
+  const parts = calculation && { calculation, actions, idPrefix: mode };
+  return (
+    <Panes
+      first={
+        <>
+          <ProtocolSelect
+            label="Protocol"
+            value={protocolId}
+            onChange={select}
+            withTiersOnly={mode === 'adjust'}
+            testID={`${mode}-protocol`}
+          />
+          {parts && <PatientForm {...parts} autoFocus={mode === 'adjust'} />}
+          <ConfirmBanner />
+        </>
+      }
+      second={
+        parts ? (
+          <>
+            <Answer {...parts} />
+            {renderDetail(parts.calculation)}
+          </>
+        ) : (
+          <EmptyReadout
+            text={
+              lacksTiers
+                ? `${chosen.name} gives a starting dose only. Choose a protocol with a table.`
+                : 'Choose a protocol.'
+            }
+          />
+        )
+      }
+    />
+  );
+});
+
+/** What Calculate and Adjust share. Only its body is drawn again at a keystroke. */
+export function CalculatorScreen({
+  title,
+  footer,
+  ...body
+}: BodyProps & { title: string; footer?: ReactNode }): ReactNode {
+  const { patient, newPatient } = useApp();
+  if (useStore(patient, (state) => state.concealed)) return <PrivacyCover />;
+  return (
+    <Screen
+      wide
+      title={title}
+      action={
+        <Button label="New patient" icon="reset" look="plain" onPress={newPatient} testID="new-patient" />
+      }
+    >
+      <Body {...body} />
+      {footer}
+    </Screen>
+  );
+}
