@@ -1,7 +1,8 @@
-// The web's picker: the browser's own list, under the app's face. Phones use the .ios and .android files.
+// On Android and the web the real picker lies unseen over the app's face, and a tap opens the platform's own list.
+// Calling its focus() instead would lean on React Native's legacy UIManager. iOS has its own file.
 import { Picker } from '@react-native-picker/picker';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { makeStyles } from '../theme/theme';
 import { typeStyle } from '../theme/typography';
 import type { PickerControlProps } from './choice';
@@ -34,7 +35,9 @@ export function PickerControl<Value extends string>({
       {children}
       <Picker<Value | ''>
         testID={testID}
-        aria-label={label}
+        {...(Platform.OS === 'web'
+          ? { 'aria-label': label }
+          : { accessibilityLabel: label, prompt: label, numberOfLines: 2 })}
         selectedValue={value ?? ''}
         onValueChange={(chosen) => chosen !== '' && chosen !== value && onChange(chosen)}
         onFocus={() => setFocused(true)}
@@ -55,7 +58,8 @@ const useStyles = makeStyles((colors) => ({
     left: 0,
     width: '100%',
     height: '100%',
-    opacity: 0,
+    // TalkBack skips a view that is wholly transparent.
+    opacity: Platform.OS === 'web' ? 0 : 0.01,
     cursor: 'pointer',
     color: colors.ink,
     backgroundColor: colors.surface,

@@ -53,6 +53,7 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: radius.md,
   },
   leading: {
+    minWidth: TOUCH + 1,
     paddingLeft: space.sm,
     paddingRight: space.xs,
     borderRightWidth: 1,

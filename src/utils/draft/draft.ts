@@ -45,8 +45,8 @@ export interface Draft
   tiers: TierDraft[];
   /** The author's word that having no tiers is meant. */
   startOnly: boolean;
-  /** Ties bounds to the range while it is retyped, through blank and half-typed values. */
-  rangeLink: RangeLink | null;
+  /** Settled at the first edit of the range, so that half-typed values neither make nor break the tie. */
+  rangeLink: RangeLink | false | null;
 }
 
 function textOf(figure: number | null | undefined): string {

@@ -11,7 +11,7 @@ function equals(bound: string | null, typed: string): bound is string {
   return bound !== null && parsed.kind === 'number' && parsed.value.eq(bound);
 }
 
-function findLink(draft: Draft): RangeLink | null {
+function findLink(draft: Draft): RangeLink | false {
   const tiers = sortedTiers(draft.tiers)
     .map((tier) => readTierDraft(tier).tier)
     .filter(hasReadableBounds);
@@ -30,13 +30,13 @@ function findLink(draft: Draft): RangeLink | null {
       above: above && joined(tier, above) ? neighbour(above.id, above.lower, tier.upper) : null,
     };
   }
-  return null;
+  return false;
 }
 
 export function withRangeEnd(draft: Draft, end: 'rangeLow' | 'rangeHigh', text: string): Draft {
   const rangeLink = draft.rangeLink ?? findLink(draft);
   const parsed = parseNumber(text);
-  if (rangeLink === null || parsed.kind !== 'number') return { ...draft, [end]: text, rangeLink };
+  if (!rangeLink || parsed.kind !== 'number') return { ...draft, [end]: text, rangeLink };
 
   const [own, adjoining, neighbour] =
     end === 'rangeLow'

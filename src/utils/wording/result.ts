@@ -121,8 +121,12 @@ function bodyInWords({ actualKg, dosingWeightKg, basis, stature }: Body): string
   const height =
     stature &&
     `${formatRounded(stature.heightCm, 0.1)} cm (${formatRounded(stature.heightCm.div(CM_PER.in), 0.1)} in)`;
-  const origin = basis === 'actual' ? 'actual' : `${basis}, from ${formatWeight(actualKg)}`;
-  return present([`Dosing weight ${formatWeight(dosingWeightKg)}`, origin, height, stature?.sex]).join(', ');
+  // Pounds come from the unrounded weight, so that 176 lb is repeated as 176 lb.
+  const weight =
+    basis === 'actual'
+      ? `${formatWeight(actualKg)}, actual`
+      : `${formatWeight(dosingWeightKg)}, ${basis}, from ${formatWeight(actualKg)}`;
+  return present([`Dosing weight ${weight}`, height, stature?.sex]).join(', ');
 }
 
 export function hasClockTimes(result: CalcResult): boolean {
