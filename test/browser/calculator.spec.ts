@@ -81,7 +81,7 @@ test('a rate typed in the wrong unit can be put right in one tap', async ({ user
   await user.lacks('adjust-result');
   await page.getByRole('button', { name: 'I meant 18 units/kg/h' }).click();
   await user.sees('adjust-rate', '1,600');
-  await user.pick('adjust-rate-unit', 'units/h');
+  await user.pick('adjust-current-rate-unit', 'units/h');
   await expect(user.find('adjust-current-rate')).toHaveValue('1440');
 });
 

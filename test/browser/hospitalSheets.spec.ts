@@ -48,7 +48,7 @@ const PRINTED_ANSWERS = {
   },
   async handbook(user) {
     await user.tap('tab-adjust');
-    await user.pick('adjust-rate-unit', 'mL/h');
+    await user.pick('adjust-current-rate-unit', 'mL/h');
     await adjust(user, { rate: '2.8', lab: '2.8' });
     await user.sees('adjust-rate', '1,350 units/h');
     await user.sees('adjust-result', '2.7 mL/h at 500 units/mL');

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { makeStyles } from '../theme/theme';
 import { CONTROL_HEIGHT, radius, space, TOUCH, type ColorName } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
+import { memoControl } from './memoControl';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -25,7 +26,7 @@ interface Props {
   testID?: string;
 }
 
-export function Button({
+export const Button = memoControl(function Button({
   label,
   look = 'tonal',
   icon,
@@ -41,9 +42,9 @@ export function Button({
       </Text>
     </Touchable>
   );
-}
+});
 
-export function IconButton({
+export const IconButton = memoControl(function IconButton({
   icon,
   label,
   color,
@@ -55,7 +56,7 @@ export function IconButton({
       <Icon name={icon} color={color} size={icon === 'back' ? 26 : 20} />
     </Touchable>
   );
-}
+});
 
 const useStyles = makeStyles((colors) => ({
   button: {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../theme/theme';
 import { radius, space, TINTS, type Tint } from '../theme/tokens';
@@ -28,7 +28,7 @@ interface Props extends Message {
   children?: ReactNode;
 }
 
-export function Callout({
+export const Callout = memo(function Callout({
   tint,
   title,
   text,
@@ -58,7 +58,7 @@ export function Callout({
       {children}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   callout: { padding: space.md, gap: space.md, borderRadius: radius.md },

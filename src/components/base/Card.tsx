@@ -1,6 +1,7 @@
 import { Card as GluestackCard } from '@gluestack-ui/themed/build/components/Card';
-import { Children, type PropsWithChildren, type ReactNode } from 'react';
+import { Children, memo, type PropsWithChildren, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
+import { STACK } from '../layout/stack';
 import { makeStyles } from '../theme/theme';
 import { radius, space } from '../theme/tokens';
 
@@ -9,14 +10,23 @@ export function Card({ flush, style, ...rest }: ViewProps & { flush?: boolean })
   return <GluestackCard style={[styles.card, !flush && styles.padded, style]} {...rest} />;
 }
 
+const Rule = memo(function Rule(): ReactNode {
+  return <View style={useStyles().rule} />;
+});
+
 /** A card of rows with a rule between each two. */
 export function RowCard({ children }: PropsWithChildren): ReactNode {
-  const styles = useStyles();
   return (
     <Card flush>
       {Children.map(
         children,
-        (child, index) => child && <View style={index > 0 && styles.ruled}>{child}</View>,
+        (child, index) =>
+          child && (
+            <>
+              {index > 0 && <Rule />}
+              {child}
+            </>
+          ),
       )}
     </Card>
   );
@@ -24,6 +34,7 @@ export function RowCard({ children }: PropsWithChildren): ReactNode {
 
 const useStyles = makeStyles((colors) => ({
   card: {
+    ...STACK,
     backgroundColor: colors.surface,
     borderRadius: radius.lg,
     borderWidth: 1,
@@ -31,5 +42,5 @@ const useStyles = makeStyles((colors) => ({
     overflow: 'hidden',
   },
   padded: { padding: space.lg, gap: space.md },
-  ruled: { borderTopWidth: 1, borderTopColor: colors.line },
+  rule: { height: 1, backgroundColor: colors.line },
 }));

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { STACK } from '../layout/stack';
 import { space } from '../theme/tokens';
 import { ListRow } from './ListRow';
 
@@ -35,5 +36,5 @@ export function FoldBody({ children }: { children: ReactNode }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  body: { paddingHorizontal: space.lg, paddingBottom: space.lg, gap: space.md },
+  body: { ...STACK, paddingHorizontal: space.lg, paddingBottom: space.lg, gap: space.md },
 });

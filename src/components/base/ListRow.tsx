@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space, type ColorName } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
+import { memoControl } from './memoControl';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -16,7 +17,14 @@ interface Props {
   testID?: string;
 }
 
-export function ListRow({ title, detail, icon, color, expanded, ...rest }: Props): ReactNode {
+export const ListRow = memoControl(function ListRow({
+  title,
+  detail,
+  icon,
+  color,
+  expanded,
+  ...rest
+}: Props): ReactNode {
   return (
     <Touchable style={styles.row} aria-expanded={expanded} {...rest}>
       {icon && <Icon name={icon} color={color ?? 'accent'} size={20} />}
@@ -33,7 +41,7 @@ export function ListRow({ title, detail, icon, color, expanded, ...rest }: Props
       <Icon name={expanded === undefined ? 'forward' : expanded ? 'collapse' : 'expand'} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 import { makeStyles } from '../theme/theme';
 import type { ColorName } from '../theme/tokens';
@@ -10,7 +10,13 @@ interface Props extends TextProps {
   strong?: boolean;
 }
 
-export function Text({ variant = 'body', color = 'ink', strong, style, ...rest }: Props): ReactNode {
+export const Text = memo(function Text({
+  variant = 'body',
+  color = 'ink',
+  strong,
+  style,
+  ...rest
+}: Props): ReactNode {
   const styles = useStyles();
   return (
     <NativeText
@@ -19,7 +25,7 @@ export function Text({ variant = 'body', color = 'ink', strong, style, ...rest }
       {...rest}
     />
   );
-}
+});
 
 export function Heading({ level = 2, ...rest }: Props & { level?: number }): ReactNode {
   return <Text role="heading" aria-level={level} variant="heading" {...rest} />;

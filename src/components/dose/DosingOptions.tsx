@@ -4,6 +4,7 @@ import type { WeightMethod } from '../../utils/dosing/dosingWeight';
 import type { WeightBasis } from '../../utils/settings';
 import { Card } from '../base/Card';
 import { Icon } from '../base/Icon';
+import { memoControl } from '../base/memoControl';
 import { Text } from '../base/Text';
 import { Touchable } from '../base/Touchable';
 import { Checkbox } from '../fields/Checkbox';
@@ -22,18 +23,24 @@ const METHOD_NAMES: Record<WeightMethod['kind'], string> = {
   unused: 'Flat doses',
 };
 
+interface ToggleProps {
+  method: WeightMethod['kind'];
+  noBoluses: boolean;
+  idPrefix: string;
+  open: boolean;
+  onPress: () => void;
+}
+
 /** Says what is set, so that nothing folded away is out of sight. */
-export function DosingOptionsToggle({
-  calculation,
+export const DosingOptionsToggle = memoControl(function DosingOptionsToggle({
+  method,
+  noBoluses,
   idPrefix,
   open,
   onPress,
-}: CalculationProps & { open: boolean; onPress: () => void }): ReactNode {
+}: ToggleProps): ReactNode {
   const styles = useFieldStyles();
-  const summary = present([
-    METHOD_NAMES[calculation.method.kind],
-    calculation.request.input.noBoluses && 'no boluses',
-  ]).join(', ');
+  const summary = present([METHOD_NAMES[method], noBoluses && 'no boluses']).join(', ');
   return (
     <FieldFrame label="Dosing options">
       <Touchable
@@ -48,7 +55,7 @@ export function DosingOptionsToggle({
       </Touchable>
     </FieldFrame>
   );
-}
+});
 
 export function DosingOptions({
   calculation: { method, request },

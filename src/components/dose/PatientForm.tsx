@@ -1,6 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import { createRef, useState, type ReactNode } from 'react';
 import { needsStature } from '../../utils/dosing/dosingWeight';
-import type { InputField, Sex } from '../../utils/dosing/input';
+import type { Sex } from '../../utils/dosing/input';
 import { choicesOf } from '../fields/choice';
 import { Segmented } from '../fields/Segmented';
 import type { Focusable, TextFieldProps } from '../fields/TextField';
@@ -15,18 +15,23 @@ const SEXES = choicesOf<Sex>({ male: 'Male', female: 'Female' });
 export function PatientForm({ autoFocus, ...props }: CalculationProps & { autoFocus?: boolean }): ReactNode {
   const { calculation, actions, idPrefix } = props;
   const [optionsOpen, setOptionsOpen] = useState(false);
-  const [fields] = useState(() => new Map<InputField, Focusable | null>());
+  const [fields] = useState(() => ({
+    weight: createRef<Focusable>(),
+    height: createRef<Focusable>(),
+    currentRate: createRef<Focusable>(),
+    labValue: createRef<Focusable>(),
+  }));
   const toType = calculation.missing.filter((field) => field !== 'sex');
   const [firstToType] = useState(autoFocus ? toType[0] : undefined);
 
-  const wiring = (field: InputField): Partial<TextFieldProps> => {
+  const wiring = (field: keyof typeof fields): Partial<TextFieldProps> => {
     const next = toType.find((other) => other !== field);
     return {
-      ref: (handle) => void fields.set(field, handle),
+      ref: fields[field],
       autoFocus: field === firstToType,
       error: calculation.errors[field],
       onSettle: actions.settle,
-      onNext: next && ((): void => fields.get(next)?.focus()),
+      onNext: next && ((): void => fields[next].current?.focus()),
     };
   };
 
@@ -34,7 +39,13 @@ export function PatientForm({ autoFocus, ...props }: CalculationProps & { autoFo
     <>
       <Row>
         <WeightField {...props} wiring={wiring('weight')} />
-        <DosingOptionsToggle {...props} open={optionsOpen} onPress={() => setOptionsOpen(!optionsOpen)} />
+        <DosingOptionsToggle
+          method={calculation.method.kind}
+          noBoluses={calculation.request.input.noBoluses}
+          idPrefix={idPrefix}
+          open={optionsOpen}
+          onPress={() => setOptionsOpen(!optionsOpen)}
+        />
       </Row>
       {optionsOpen && <DosingOptions {...props} />}
       {needsStature(calculation.method) && (

@@ -5,10 +5,11 @@ import { labSignOf } from '../../utils/dosing/readLab';
 import { formatAmount } from '../../utils/format';
 import { LABS } from '../../utils/labs';
 import { splitSign, type Sign } from '../../utils/parseNumber';
-import { BODY_UNITS, CM_PER, KG_PER, RATE_UNITS } from '../../utils/units';
-import { choicesOf, literalChoices } from '../fields/choice';
-import { InlineSelect } from '../fields/Select';
+import { BODY_UNITS, CM_PER, KG_PER } from '../../utils/units';
+import { choicesOf } from '../fields/choice';
+import { PickerField } from '../fields/PickerField';
 import { TextField, type TextFieldProps } from '../fields/TextField';
+import { RATE_CHOICES } from '../fields/unitChoices';
 import type { CalculationProps } from './NoDose';
 
 type Props = CalculationProps & { wiring: Partial<TextFieldProps> };
@@ -20,8 +21,7 @@ const SIGNS = choicesOf<Sign>({
   '≤': 'At most',
   '≥': 'At least',
 });
-const UNITS_WITH_BAG = literalChoices(RATE_UNITS);
-const UNITS_WITHOUT_BAG = UNITS_WITH_BAG.filter((choice) => choice.value !== 'mL/h');
+const UNITS_WITHOUT_BAG = RATE_CHOICES.filter((choice) => choice.value !== 'mL/h');
 
 export function WeightField({
   calculation: { request, method },
@@ -61,18 +61,12 @@ export function RateField({ calculation: { request, scale }, actions, idPrefix, 
   const { text, unit } = rateIn(currentRate, shownRateUnit, scale);
   const bag = scale.concentration;
   return (
-    <TextField
+    <PickerField
       label="Current rate"
-      unitName={unit}
-      unit={
-        <InlineSelect
-          label="Unit of the current rate"
-          value={unit}
-          choices={bag !== null || unit === 'mL/h' ? UNITS_WITH_BAG : UNITS_WITHOUT_BAG}
-          onChange={(chosen) => actions.choose(rateSwitchedTo(currentRate, chosen, scale))}
-          testID={`${idPrefix}-rate-unit`}
-        />
-      }
+      picks="unit"
+      picked={unit}
+      choices={bag !== null || unit === 'mL/h' ? RATE_CHOICES : UNITS_WITHOUT_BAG}
+      onPick={(chosen) => actions.choose(rateSwitchedTo(currentRate, chosen, scale))}
       hint={unit === 'mL/h' && bag !== null ? `At ${formatAmount(bag, 'units/mL')}` : undefined}
       value={text}
       onChangeText={(typed) => actions.type('currentRate', rateTypedAs(typed, unit))}
@@ -91,19 +85,13 @@ export function LabField({ calculation: { request }, actions, idPrefix, wiring }
     actions.type('labValue', { labValue, labSign: keepsSign ? input.labSign : '=' });
   };
   return (
-    <TextField
+    <PickerField
       label={name}
       unit={unit}
-      sign={
-        <InlineSelect
-          leading
-          label="Result reported as"
-          value={labSignOf(input)}
-          choices={SIGNS}
-          onChange={(labSign) => actions.choose({ labSign, labValue: splitSign(input.labValue).rest })}
-          testID={`${idPrefix}-lab-sign`}
-        />
-      }
+      picks="sign"
+      picked={labSignOf(input)}
+      choices={SIGNS}
+      onPick={(labSign) => actions.choose({ labSign, labValue: splitSign(input.labValue).rest })}
       value={input.labValue}
       onChangeText={onChangeText}
       testID={`${idPrefix}-lab`}

@@ -9,8 +9,8 @@ import { Card } from '../base/Card';
 import { Text } from '../base/Text';
 import { Select } from '../fields/Select';
 import { TextField } from '../fields/TextField';
+import { BOLUS_CHOICES, RATE_CHOICES } from '../fields/unitChoices';
 import { Column, Row } from '../layout/Row';
-import { BOLUS_CHOICES, RATE_CHOICES } from './AmountField';
 import { TierSummary } from './TierSummary';
 
 const LEFT_OUT_SHOWN = 8;

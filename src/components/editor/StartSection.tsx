@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RowCard } from '../base/Card';
+import { PickerField } from '../fields/PickerField';
 import { TextField } from '../fields/TextField';
+import { BOLUS_CHOICES, RATE_CHOICES } from '../fields/unitChoices';
 import { Row } from '../layout/Row';
 import { Section } from '../layout/Section';
 import { space } from '../theme/tokens';
-import { AmountField, BOLUS_CHOICES, RATE_CHOICES } from './AmountField';
 import { bindDraft, type DraftProps } from './binding';
 import { DraftFold } from './DraftFold';
 
@@ -16,18 +17,20 @@ export function StartSection(props: DraftProps): ReactNode {
       <RowCard>
         <View style={styles.amounts}>
           <Row basis={140}>
-            <AmountField
+            <PickerField
               {...bindDraft(props, 'initialBolus')}
               placeholder="None"
-              unit={draft.initialBolusUnit}
+              picks="unit"
+              picked={draft.initialBolusUnit}
               choices={BOLUS_CHOICES}
-              onChangeUnit={(initialBolusUnit) => edit((current) => ({ ...current, initialBolusUnit }))}
+              onPick={(initialBolusUnit) => edit((current) => ({ ...current, initialBolusUnit }))}
             />
-            <AmountField
+            <PickerField
               {...bindDraft(props, 'initialInfusion')}
-              unit={draft.initialInfusionUnit}
+              picks="unit"
+              picked={draft.initialInfusionUnit}
               choices={RATE_CHOICES}
-              onChangeUnit={(initialInfusionUnit) => edit((current) => ({ ...current, initialInfusionUnit }))}
+              onPick={(initialInfusionUnit) => edit((current) => ({ ...current, initialInfusionUnit }))}
             />
           </Row>
         </View>

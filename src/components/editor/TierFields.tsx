@@ -10,10 +10,10 @@ import { Checkbox } from '../fields/Checkbox';
 import type { Choice } from '../fields/choice';
 import { choicesOf } from '../fields/choice';
 import { Segmented } from '../fields/Segmented';
-import { InlineSelect } from '../fields/Select';
+import { PickerField } from '../fields/PickerField';
 import { TextField } from '../fields/TextField';
+import { BOLUS_CHOICES, RATE_CHOICES } from '../fields/unitChoices';
 import { Inline, Row } from '../layout/Row';
-import { AmountField, BOLUS_CHOICES, RATE_CHOICES } from './AmountField';
 import { bindTier, type TierProps } from './binding';
 
 const ACTIONS = choicesOf<TierAction>({
@@ -43,21 +43,15 @@ function BoundField({
   const flag = `${side}Exclusive` as const;
   const label = TIER_FIELD_LABELS[side];
   return (
-    <TextField
+    <PickerField
       {...bindTier(props, side)}
       label={labUnit ? `${label}, ${labUnit}` : label}
       placeholder="Open"
       onChangeText={(text) => props.onChange(typedBound(side, text))}
-      sign={
-        <InlineSelect
-          leading
-          label={`Sign of the ${side} bound`}
-          value={(props.tier[flag] ? exclusive : inclusive).value}
-          choices={SIGNS[side]}
-          onChange={(sign) => props.onChange({ [flag]: sign === exclusive.value })}
-          testID={`tier-${side}-sign`}
-        />
-      }
+      picks="sign"
+      picked={(props.tier[flag] ? exclusive : inclusive).value}
+      choices={SIGNS[side]}
+      onPick={(sign) => props.onChange({ [flag]: sign === exclusive.value })}
     />
   );
 }
@@ -119,12 +113,13 @@ export function TierFields({ labUnit, ...props }: TierProps & { labUnit: string 
       </Row>
       {givesOrders && (
         <Row basis={140}>
-          <AmountField
+          <PickerField
             {...bindTier(props, 'bolus')}
             placeholder="None"
-            unit={tier.bolusUnit}
+            picks="unit"
+            picked={tier.bolusUnit}
             choices={BOLUS_CHOICES}
-            onChangeUnit={(bolusUnit) => onChange({ bolusUnit })}
+            onPick={(bolusUnit) => onChange({ bolusUnit })}
           />
           <TextField {...bindTier(props, 'bolusCap')} unit="units" placeholder="No cap" />
         </Row>
@@ -139,12 +134,13 @@ export function TierFields({ labUnit, ...props }: TierProps & { labUnit: string 
         {...fieldFeedback(feedback, 'action')}
       />
       {movesRate(tier) && (
-        <AmountField
+        <PickerField
           {...bindTier(props, 'rateChange')}
           label={tier.action === 'increase' ? 'Increase by' : 'Decrease by'}
-          unit={tier.rateChangeUnit}
+          picks="unit"
+          picked={tier.rateChangeUnit}
           choices={RATE_CHOICES}
-          onChangeUnit={(rateChangeUnit) => onChange({ rateChangeUnit })}
+          onPick={(rateChangeUnit) => onChange({ rateChangeUnit })}
         />
       )}
       {givesOrders && (

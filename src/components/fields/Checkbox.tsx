@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../base/Icon';
+import { memoControl } from '../base/memoControl';
 import { Text } from '../base/Text';
 import { Touchable } from '../base/Touchable';
 import { makeStyles } from '../theme/theme';
@@ -14,7 +15,13 @@ interface Props {
   testID?: string;
 }
 
-export function Checkbox({ label, hint, checked, onChange, testID }: Props): ReactNode {
+export const Checkbox = memoControl(function Checkbox({
+  label,
+  hint,
+  checked,
+  onChange,
+  testID,
+}: Props): ReactNode {
   const styles = useStyles();
   return (
     <Touchable
@@ -37,7 +44,7 @@ export function Checkbox({ label, hint, checked, onChange, testID }: Props): Rea
       </View>
     </Touchable>
   );
-}
+});
 
 const useStyles = makeStyles((colors) => ({
   row: { gap: space.md, borderRadius: radius.sm },

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { memoControl } from '../base/memoControl';
 import { Text } from '../base/Text';
 import { Touchable } from '../base/Touchable';
 import { makeStyles, useTheme } from '../theme/theme';
@@ -8,7 +9,7 @@ import type { ChoiceProps } from './choice';
 import { FieldFrame, useFieldStyles, type FieldProps } from './FieldFrame';
 
 /** A few choices, all in view. They wrap once each would be narrower than `basis`. */
-export function Segmented<Value extends string>({
+export const Segmented = memoControl(function Segmented<Value extends string>({
   value,
   choices,
   onChange,
@@ -45,7 +46,7 @@ export function Segmented<Value extends string>({
       </View>
     </FieldFrame>
   );
-}
+});
 
 const useStyles = makeStyles((colors) => ({
   group: {

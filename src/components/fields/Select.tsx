@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Icon } from '../base/Icon';
+import { memoControl } from '../base/memoControl';
 import { Text } from '../base/Text';
 import { makeStyles } from '../theme/theme';
 import { radius, space, TOUCH } from '../theme/tokens';
@@ -7,7 +8,7 @@ import { chosenLabel, type ChoiceProps } from './choice';
 import { FieldFrame, useFieldStyles, type FieldProps } from './FieldFrame';
 import { PickerControl } from './PickerControl';
 
-export function Select<Value extends string>({
+export const Select = memoControl(function Select<Value extends string>({
   hint,
   error,
   ...picker
@@ -23,10 +24,10 @@ export function Select<Value extends string>({
       </PickerControl>
     </FieldFrame>
   );
-}
+});
 
 /** A picker inside a text field, for its unit or its sign. The face shows the value itself. */
-export function InlineSelect<Value extends string>({
+export const InlineSelect = memoControl(function InlineSelect<Value extends string>({
   leading,
   ...picker
 }: ChoiceProps<Value> & { leading?: boolean }): ReactNode {
@@ -39,7 +40,7 @@ export function InlineSelect<Value extends string>({
       <Icon name="expand" color="accent" size={14} />
     </PickerControl>
   );
-}
+});
 
 const useStyles = makeStyles((colors) => ({
   inline: {

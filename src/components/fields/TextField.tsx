@@ -8,7 +8,8 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { type TextInput, type TextInputProps } from 'react-native';
+import { Platform, type TextInput, type TextInputProps } from 'react-native';
+import { memoControl } from '../base/memoControl';
 import { Text } from '../base/Text';
 import { makeStyles, useTheme } from '../theme/theme';
 import { CONTROL_HEIGHT, space } from '../theme/tokens';
@@ -40,7 +41,7 @@ export interface TextFieldProps
   ref?: Ref<Focusable>;
 }
 
-export function TextField({
+export const TextField = memoControl(function TextField({
   value,
   onChangeText,
   words,
@@ -91,6 +92,8 @@ export function TextField({
           // iOS number pads have no return key. Naming one makes React Native add it above the pad.
           returnKeyType={multiline ? undefined : onNext ? 'next' : 'done'}
           submitBehavior={multiline ? 'newline' : onNext ? 'submit' : 'blurAndSubmit'}
+          // In a browser, Enter should not cost a keyboard user their place.
+          blurOnSubmit={Platform.OS === 'web' ? false : undefined}
           onSubmitEditing={() => {
             onSettle?.();
             onNext?.();
@@ -132,7 +135,7 @@ export function TextField({
       </Input>
     </FieldFrame>
   );
-}
+});
 
 const useStyles = makeStyles((colors) => ({
   entry: {

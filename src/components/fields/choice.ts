@@ -30,7 +30,3 @@ export function chosenLabel({ value, choices }: Pick<ChoiceProps<string>, 'value
 export function choicesOf<Value extends string>(labels: Record<Value, string>): Choice<Value>[] {
   return (Object.keys(labels) as Value[]).map((value) => ({ value, label: labels[value] }));
 }
-
-export function literalChoices<Value extends string>(values: readonly Value[]): Choice<Value>[] {
-  return values.map((value) => ({ value, label: value }));
-}

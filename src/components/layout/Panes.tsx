@@ -16,7 +16,7 @@ export function Panes({ first, second }: { first: ReactNode; second: ReactNode }
 }
 
 const styles = StyleSheet.create({
-  beside: { flexDirection: 'row', gap: space.xl },
+  beside: { display: 'flex', flexDirection: 'row', gap: space.xl },
   first: { flex: 10 },
   second: { flex: 11 },
 });

@@ -2,6 +2,7 @@ import { Children, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useTheme } from '../theme/theme';
 import { space } from '../theme/tokens';
+import { STACK } from './stack';
 
 /** Equal columns, which stack once each would be narrower than `basis` at the user's text size. */
 export function Row({ basis = 120, children }: { basis?: number; children: ReactNode }): ReactNode {
@@ -25,7 +26,7 @@ export function Column({ style, ...rest }: ViewProps): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  cell: { flexGrow: 1, flexShrink: 1 },
+  cell: { ...STACK, flexGrow: 1, flexShrink: 1 },
   inline: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -34,5 +35,5 @@ const styles = StyleSheet.create({
     rowGap: space.xs,
   },
   spread: { justifyContent: 'space-between' },
-  column: { gap: space.md },
+  column: { ...STACK, gap: space.md },
 });

@@ -3,6 +3,7 @@ import { FlatList, Platform, ScrollView, StyleSheet, View, type FlatListProps } 
 import { space } from '../theme/tokens';
 import { RevealContext } from './reveal';
 import { columnStyle, ScreenFrame, type FrameProps } from './ScreenFrame';
+import { STACK } from './stack';
 
 const REVEAL_MARGIN = 72;
 
@@ -34,7 +35,7 @@ export function Screen({
         // In a browser any scroll counts as a drag, and would take the focus from a field.
         keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       >
-        <View ref={content} collapsable={false} style={[columnStyle(frame.wide), styles.content]}>
+        <View ref={content} collapsable={false} style={[columnStyle(frame.wide), styles.content, STACK]}>
           <RevealContext value={reveal}>{children}</RevealContext>
         </View>
       </ScrollView>

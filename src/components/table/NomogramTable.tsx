@@ -2,7 +2,7 @@ import { memo, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { keepUnitsAttached } from '../../utils/format';
 import type { Protocol } from '../../utils/protocol/schema';
-import { EMPTY_CELL, tableOf, type TableRow } from '../../utils/wording/table';
+import { EMPTY_CELL, tableOf, type Heading, type TableRow } from '../../utils/wording/table';
 import { Card } from '../base/Card';
 import { Text } from '../base/Text';
 import { makeStyles, useTheme } from '../theme/theme';
@@ -18,6 +18,7 @@ interface RowProps {
 
 const SHARES: Record<string, number> = { Bolus: 1.05, Hold: 0.7, Change: 1.2, Recheck: 1.1 };
 const BOUNDS_SHARE = 1.45;
+const shareOf = (title: string): number => SHARES[title] ?? BOUNDS_SHARE;
 
 const Row = memo(
   function Row({ row, shares, matched }: RowProps): ReactNode {
@@ -89,33 +90,39 @@ interface Props {
   testID?: string;
 }
 
+const Head = memo(function Head({ headings }: { headings: Heading[] }): ReactNode {
+  const styles = useStyles();
+  const stacked = useTheme().room === 'tight';
+  return (
+    <View aria-hidden style={[styles.cells, styles.head]}>
+      {headings.slice(0, stacked ? 1 : undefined).map(({ title, unit }, index) => (
+        <Text
+          key={title}
+          variant="caption"
+          color="muted"
+          style={[{ flex: shareOf(title) }, index > 0 && styles.centred]}
+        >
+          <Text variant="caption" strong>
+            {title}
+          </Text>
+          {unit && `\n${unit}`}
+        </Text>
+      ))}
+    </View>
+  );
+});
+
 /** Fits 320 px. With large text each row becomes a sentence instead. */
 export const NomogramTable = memo(function NomogramTable({
   protocol,
   matchedTierId,
   testID,
 }: Props): ReactNode {
-  const styles = useStyles();
-  const stacked = useTheme().room === 'tight';
   const { headings, rows } = useMemo(() => tableOf(protocol), [protocol]);
-  const shares = headings.map(({ title }) => SHARES[title] ?? BOUNDS_SHARE);
+  const shares = headings.map(({ title }) => shareOf(title));
   return (
     <Card flush testID={testID}>
-      <View aria-hidden style={[styles.cells, styles.head]}>
-        {headings.slice(0, stacked ? 1 : undefined).map(({ title, unit }, index) => (
-          <Text
-            key={title}
-            variant="caption"
-            color="muted"
-            style={[{ flex: shares[index] }, index > 0 && styles.centred]}
-          >
-            <Text variant="caption" strong>
-              {title}
-            </Text>
-            {unit && `\n${unit}`}
-          </Text>
-        ))}
-      </View>
+      <Head headings={headings} />
       <View role="list" aria-label="Nomogram table">
         {rows.map((row) => (
           <Row key={row.id} row={row} shares={shares} matched={row.id === matchedTierId} />

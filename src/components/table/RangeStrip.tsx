@@ -6,7 +6,7 @@ import type { LabReading } from '../../utils/dosing/result';
 import { capitalize, formatNumber } from '../../utils/format';
 import { withLabUnit } from '../../utils/labs';
 import type { Protocol } from '../../utils/protocol/schema';
-import { stripOf, type Stretch } from '../../utils/protocol/strip';
+import { stripOf, type Stretch, type Strip } from '../../utils/protocol/strip';
 import { signInWords } from '../../utils/wording/bounds';
 import { Text } from '../base/Text';
 import { makeStyles, useTheme } from '../theme/theme';
@@ -37,6 +37,31 @@ function Label({ at, text, color }: { at: number; text: string; color: ColorName
   );
 }
 
+const Bars = memo(function Bars({ bars, faults }: Pick<Strip, 'bars' | 'faults'>): ReactNode {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  return (
+    <>
+      {bars.map((bar) => (
+        <View
+          key={bar.id}
+          style={[
+            styles.bar,
+            across(bar),
+            {
+              height: LOWEST_BAR + (TALLEST_BAR - LOWEST_BAR) * bar.rise,
+              backgroundColor: colors[zoneLook(bar.zone).fill],
+            },
+          ]}
+        />
+      ))}
+      {faults.map((fault) => (
+        <View key={fault.id} style={[styles.fault, across(fault)]} />
+      ))}
+    </>
+  );
+});
+
 /** The tiers to scale, stepping up away from the target, with a marker at the lab value. */
 export const RangeStrip = memo(function RangeStrip({
   protocol,
@@ -45,7 +70,6 @@ export const RangeStrip = memo(function RangeStrip({
   protocol: Protocol;
   lab?: LabReading;
 }): ReactNode {
-  const { colors } = useTheme();
   const styles = useStyles();
   const { bars, faults, target, place } = useMemo(() => stripOf(protocol), [protocol]);
   const marker = lab && Math.min(0.99, Math.max(0.01, place(lab.value.toNumber()) + NUDGE[lab.sign]));
@@ -65,22 +89,7 @@ export const RangeStrip = memo(function RangeStrip({
         <Label key={fault.id} at={(fault.from + fault.to) / 2} text={capitalize(fault.kind)} color="red" />
       ))}
       <View style={styles.bars}>
-        {bars.map((bar) => (
-          <View
-            key={bar.id}
-            style={[
-              styles.bar,
-              across(bar),
-              {
-                height: LOWEST_BAR + (TALLEST_BAR - LOWEST_BAR) * bar.rise,
-                backgroundColor: colors[zoneLook(bar.zone).fill],
-              },
-            ]}
-          />
-        ))}
-        {faults.map((fault) => (
-          <View key={fault.id} style={[styles.fault, across(fault)]} />
-        ))}
+        <Bars bars={bars} faults={faults} />
         {marker !== undefined && <View style={[styles.marker, { left: `${marker * 100}%` }]} />}
       </View>
       {target && <Label at={(target.from + target.to) / 2} text={targetText} color="green" />}

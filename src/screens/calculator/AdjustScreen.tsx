@@ -3,6 +3,7 @@ import { Button } from '../../components/base/Button';
 import { Recount } from '../../components/dose/Recount';
 import { SourceCard } from '../../components/dose/SourceCard';
 import { Working } from '../../components/dose/Working';
+import { Afterwards } from '../../components/layout/Afterwards';
 import { NomogramTable } from '../../components/table/NomogramTable';
 import { RangeStrip } from '../../components/table/RangeStrip';
 import { useApp } from '../../services/appContext';
@@ -34,15 +35,19 @@ export function AdjustScreen({ navigation }: ScreenProps<'Adjust'>): ReactNode {
           onViewTable={viewTable}
           testID={result ? 'adjust-source' : 'table-source'}
         />
-        {result && <Working lines={result.working} idPrefix="adjust" />}
-        {result && <Recount result={result} onRecount={actions.recount} />}
-        {result?.kind === 'adjust' && !result.rate.unitsPerHour.isZero() && (
-          <Button
-            label="Next lab value at this rate"
-            icon="next"
-            onPress={() => nextRound(result.rate)}
-            testID="adjust-next-round"
-          />
+        {result && (
+          <Afterwards>
+            <Working lines={result.working} idPrefix="adjust" />
+            {result.kind === 'adjust' && !result.rate.unitsPerHour.isZero() && (
+              <Button
+                label="Next lab value at this rate"
+                icon="next"
+                onPress={() => nextRound(result.rate)}
+                testID="adjust-next-round"
+              />
+            )}
+            <Recount result={result} onRecount={actions.recount} />
+          </Afterwards>
         )}
       </>
     );

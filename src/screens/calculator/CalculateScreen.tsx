@@ -4,9 +4,11 @@ import { Recount } from '../../components/dose/Recount';
 import { ProtocolBrief } from '../../components/dose/ProtocolBrief';
 import { SourceCard } from '../../components/dose/SourceCard';
 import { Working } from '../../components/dose/Working';
+import { Afterwards } from '../../components/layout/Afterwards';
 import { useApp } from '../../services/appContext';
 import type { Calculation } from '../../utils/dosing/calculation';
 import type { Rate } from '../../utils/dosing/result';
+import { sourceOf } from '../../utils/protocol/source';
 import { Advert } from '../Advert';
 import type { ScreenProps } from '../navigation/routes';
 import { CalculatorScreen } from './CalculatorScreen';
@@ -21,11 +23,11 @@ export function CalculateScreen({ navigation }: ScreenProps<'Calculate'>): React
   };
 
   const renderDetail = ({ result, request: { protocol } }: Calculation): ReactNode => {
-    if (result?.kind !== 'start') return <ProtocolBrief protocol={protocol} onViewTable={viewTable} />;
-    const { rate } = result;
+    const rate = result?.kind === 'start' && protocol.tiers.length > 0 && result.rate;
     return (
       <>
-        {rate && protocol.tiers.length > 0 && (
+        {!result && <ProtocolBrief protocol={protocol} />}
+        {rate && (
           <Button
             label="Adjust from this dose"
             icon="adjust"
@@ -33,9 +35,17 @@ export function CalculateScreen({ navigation }: ScreenProps<'Calculate'>): React
             testID="adjust-from-dose"
           />
         )}
-        <SourceCard source={result.source} onViewTable={viewTable} testID="calculate-source" />
-        <Working lines={result.working} idPrefix="calculate" />
-        <Recount result={result} onRecount={actions.recount} />
+        <SourceCard
+          source={result?.source ?? sourceOf(protocol)}
+          onViewTable={viewTable}
+          testID={result ? 'calculate-source' : 'brief-source'}
+        />
+        {result && (
+          <Afterwards>
+            <Working lines={result.working} idPrefix="calculate" />
+            <Recount result={result} onRecount={actions.recount} />
+          </Afterwards>
+        )}
       </>
     );
   };

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { memoControl } from '../../components/base/memoControl';
 import { Toolbar } from '../../components/protocols/Toolbar';
 import { useApp } from '../../services/appContext';
 import { printReviewSheet, shareProtocols } from '../../services/exchange';
@@ -14,7 +15,7 @@ interface Props {
   onDeleted: () => void;
 }
 
-export function SavedProtocolTools({
+export const SavedProtocolTools = memoControl(function SavedProtocolTools({
   protocol,
   edited,
   onProblem,
@@ -54,4 +55,4 @@ export function SavedProtocolTools({
       )}
     </>
   );
-}
+});
