@@ -1,51 +1,54 @@
 // On Android and the web the real picker lies unseen over the app's face, and a tap opens the platform's own list.
 // Calling its focus() instead would lean on React Native's legacy UIManager. iOS has its own file.
 import { Picker } from '@react-native-picker/picker';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
+import { Afterwards } from '../layout/Afterwards';
 import { makeStyles } from '../theme/theme';
 import { typeStyle } from '../theme/typography';
-import type { PickerControlProps } from './choice';
+import type { ChoiceProps, PickerControlProps } from './choice';
 import { useFieldStyles } from './FieldFrame';
 import { pickerItems } from './pickerItems';
 
-/** A screen opens with this many choices. Hundreds more follow without holding it up. */
-const FIRST_CHOICES = 16;
-
-export function PickerControl<Value extends string>({
+function UnseenPicker<Value extends string>({
   label,
   value,
   choices,
   onChange,
   testID,
+  onFocusChange,
+}: ChoiceProps<Value> & { onFocusChange: (focused: boolean) => void }): ReactNode {
+  return (
+    <Picker<Value | ''>
+      testID={testID}
+      {...(Platform.OS === 'web'
+        ? { 'aria-label': label }
+        : { accessibilityLabel: label, prompt: label, numberOfLines: 2 })}
+      selectedValue={value ?? ''}
+      onValueChange={(chosen) => chosen && chosen !== value && onChange(chosen)}
+      onFocus={() => onFocusChange(true)}
+      onBlur={() => onFocusChange(false)}
+      style={useStyles().list}
+    >
+      {pickerItems(choices, value !== null)}
+    </Picker>
+  );
+}
+
+export function PickerControl<Value extends string>({
   style,
   children,
+  ...picker
 }: PickerControlProps<Value>): ReactNode {
-  const styles = useStyles();
   const fieldStyles = useFieldStyles();
   const [focused, setFocused] = useState(false);
-  const listed = useDeferredValue(
-    choices,
-    choices.length > FIRST_CHOICES ? choices.slice(0, FIRST_CHOICES) : undefined,
-  );
-  const hasValue = value !== null;
-  const items = useMemo(() => pickerItems(listed, hasValue), [listed, hasValue]);
   return (
     <View style={[style, focused && fieldStyles.focused]}>
       {children}
-      <Picker<Value | ''>
-        testID={testID}
-        {...(Platform.OS === 'web'
-          ? { 'aria-label': label }
-          : { accessibilityLabel: label, prompt: label, numberOfLines: 2 })}
-        selectedValue={value ?? ''}
-        onValueChange={(chosen) => chosen !== '' && chosen !== value && onChange(chosen)}
-        onFocus={() => setFocused(true)}
-        onBlur={() => setFocused(false)}
-        style={styles.list}
-      >
-        {items}
-      </Picker>
+      {/* It may hold hundreds of protocols, and no screen need wait for them. */}
+      <Afterwards>
+        <UnseenPicker {...picker} onFocusChange={setFocused} />
+      </Afterwards>
     </View>
   );
 }

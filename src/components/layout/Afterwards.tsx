@@ -1,6 +1,6 @@
 import { useDeferredValue, type PropsWithChildren, type ReactNode } from 'react';
 
-/** Appears just after its surroundings are drawn, for what lies below the fold. It changes and goes without delay. */
+/** Appears just after its surroundings are drawn, for what is out of sight. It changes and goes without delay. */
 export function Afterwards({ children }: PropsWithChildren): ReactNode {
   return useDeferredValue(true, false) ? children : null;
 }
