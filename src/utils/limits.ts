@@ -25,7 +25,7 @@ export const HEAVY_DOSING_KG = 150;
 export const LAB_VALUE: Record<LabType, { accepted: Span; usual: Span }> = {
   aPTT: { accepted: { min: 10, max: 400 }, usual: { min: 20, max: 200 } },
   // Exactly 0 is where typing "0.8" begins.
-  antiXa: { accepted: { min: 0, max: 4 }, usual: { min: Number.MIN_VALUE, max: 2 } },
+  antiXa: { accepted: { min: 0, max: 4 }, usual: { min: Number.EPSILON, max: 2 } },
   aPTTRatio: { accepted: { min: 0.5, max: 15 }, usual: { min: 0.7, max: 8 } },
 };
 

@@ -118,3 +118,15 @@ test('the error screen recovers, with the protocols kept and the patient cleared
   await user.tap('tab-protocols');
   await user.sees('protocol-row', 'Durham');
 });
+
+test('on a small phone, Done brings the dose into view, and an error keeps its field there', async ({
+  user,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await user.open();
+  await adjust(user, { weight: '80', rate: '1440', lab: '4' });
+  await expect(user.find('adjust-lab')).toBeInViewport({ ratio: 1 });
+  await adjust(user, { lab: '40' });
+  await expect(user.find('adjust-rate')).toBeInViewport({ ratio: 1 });
+});

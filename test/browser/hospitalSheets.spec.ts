@@ -92,10 +92,13 @@ test('a pasted table is reviewed first, and an unread cell blocks Save', async (
   await user.type('paste-text', tabbed(table).replace('-1.5', '1.5'));
   await user.sees('paste-review', 'Pasted as “1.5”');
   await user.lacks('tier-card');
+  await user.tap('editor-save');
+  await user.sees('editor-tiers-error', 'The pasted table is not in use yet');
   await user.tap('paste-use');
   await user.tap('editor-save');
   await user.sees('screen-message', 'Not saved: 1 error');
   await user.tap('tier-action-decrease');
+  await user.sees('screen', 'The sheet says “1.5”');
   await user.type('tier-rate-change', '1.5');
   const id = await saveProtocol(user);
   await user.tap('tab-calculate');

@@ -23,6 +23,11 @@ test('a per-kg change is added to the current rate, and the sum rounded once', (
   ]);
 });
 
+test('a keypad with a comma for the decimal mark gives the same dose', () => {
+  const result = adjust({ protocol: 'xa-dvt-pe', lab: '0,85' });
+  expect([result.holdMinutes, rateOf(result)]).toEqual([60, 1200]);
+});
+
 test('a flat change is never rounded', () => {
   const result = adjust({ protocol: 'aptt-flat', weight: '', rate: '1280', lab: '130' });
   expect(noticesOf(result)).toEqual([]);

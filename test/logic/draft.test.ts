@@ -156,3 +156,8 @@ test('changing the dosing mode clears the amounts whose unit it changes', () => 
     rateChangeUnit: 'units/h',
   });
 });
+
+test('a pasted table that is still under review blocks Save', () => {
+  expect(places({ ...copyOf('aptt-weight'), pasted: 'aPTT\tChange' })).toEqual(['tiers']);
+  expect(places({ ...copyOf('aptt-weight'), pasted: '' })).toEqual([]);
+});

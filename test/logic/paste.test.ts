@@ -95,7 +95,7 @@ test.each([
     '+2 units/kg/h if stable',
     '#NAME?',
   ].map((cell) => ['change', cell, 'action', 'rateChange']),
-  ...['80', '40-80 units/kg', '5.000 units', '5,000 units/kg', '80 units/lb', 'see order', '2 mL'].map(
+  ...['80', '40-80 units/kg', '5.000 units', '5,000 units/kg', '80 units/lb', 'see order', 'n/a', '2 mL'].map(
     (cell) => ['bolus', cell, 'bolus', 'bolus'],
   ),
   ...['1', '30-60 min', 'Yes', '1/2 hour'].map((cell) => ['hold', cell, 'holdMinutes', 'holdMinutes']),

@@ -25,7 +25,7 @@ export function ConfirmDialog({
   return (
     <Overlay title={title} onDismiss={onCancel}>
       <Text color="muted">{text}</Text>
-      <Row basis={110}>
+      <Row basis={125}>
         <Button label={cancelLabel} look="outlined" onPress={onCancel} testID="dialog-cancel" />
         <Button label={confirmLabel} look="danger" onPress={onConfirm} testID="dialog-confirm" />
       </Row>

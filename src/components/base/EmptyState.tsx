@@ -29,7 +29,13 @@ export function EmptyState({ icon, title, text, children }: Props): ReactNode {
 }
 
 const useStyles = makeStyles((colors) => ({
-  state: { alignSelf: 'center', width: '100%', maxWidth: 340, paddingVertical: space.xxl, gap: space.md },
+  state: {
+    marginHorizontal: 'auto',
+    width: '100%',
+    maxWidth: 340,
+    paddingVertical: space.xxl,
+    gap: space.md,
+  },
   emblem: {
     alignSelf: 'center',
     padding: space.lg,

@@ -1,14 +1,17 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { keepUnitsAttached } from '../../utils/format';
 import type { Step } from '../../utils/wording/result';
 import { Icon } from '../base/Icon';
 import { Tag } from '../base/Tag';
 import { Text } from '../base/Text';
 import { Inline } from '../layout/Row';
+import { useTheme } from '../theme/theme';
 import { space } from '../theme/tokens';
 
 /** One step of a dose, drawn for the readout's dark ground. */
 export function DoseStep({ step, testID }: { step: Step; testID: string }): ReactNode {
+  const wraps = useTheme().textScale > 1;
   if (step.kind === 'stop') {
     return (
       <View accessible testID={testID} style={styles.stop}>
@@ -45,7 +48,7 @@ export function DoseStep({ step, testID }: { step: Step; testID: string }): Reac
       <Inline spread testID={testID}>
         <Text variant="figure" color={color}>
           {step.amount}{' '}
-          <Text variant="value" color={color} style={styles.unit}>
+          <Text variant="unit" color={color} style={styles.unit}>
             {step.unit}{' '}
           </Text>
         </Text>
@@ -53,7 +56,7 @@ export function DoseStep({ step, testID }: { step: Step; testID: string }): Reac
       </Inline>
       {step.details.map((detail, index) => (
         <Text key={index} variant="small" color="onReadout">
-          {detail}
+          {wraps ? keepUnitsAttached(detail) : detail}
         </Text>
       ))}
     </View>

@@ -12,7 +12,11 @@ import { HeightField, LabField, RateField, WeightField } from './patientFields';
 const SEXES = choicesOf<Sex>({ male: 'Male', female: 'Female' });
 
 /** With `autoFocus`, the cursor starts in the first field that is still needed. */
-export function PatientForm({ autoFocus, ...props }: CalculationProps & { autoFocus?: boolean }): ReactNode {
+export function PatientForm({
+  autoFocus,
+  onDone,
+  ...props
+}: CalculationProps & Pick<TextFieldProps, 'autoFocus' | 'onDone'>): ReactNode {
   const { calculation, actions, idPrefix } = props;
   const [optionsOpen, setOptionsOpen] = useState(false);
   const [fields] = useState(() => ({
@@ -31,6 +35,7 @@ export function PatientForm({ autoFocus, ...props }: CalculationProps & { autoFo
       autoFocus: field === firstToType,
       error: calculation.errors[field],
       onSettle: actions.settle,
+      onDone,
       onNext: next && ((): void => fields[next].current?.focus()),
     };
   };

@@ -83,7 +83,7 @@ export function BasicsSection(props: DraftProps): ReactNode {
         <ConfirmDialog
           title={clearing.title}
           text={`This clears ${formatCount(cleared(clearing), clearing.noun)}, since the same figures would mean something else.`}
-          confirmLabel="Change and clear"
+          confirmLabel="Clear them"
           onCancel={() => setClearing(null)}
           onConfirm={() => {
             edit(clearing.change);

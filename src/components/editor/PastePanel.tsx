@@ -46,12 +46,18 @@ function Review({ tiers, leftOut }: PastedTable): ReactNode {
 interface Props {
   draft: Draft;
   onUse: (tiers: TierDraft[]) => void;
+  onChangeText: (text: string) => void;
   onCancel: () => void;
 }
 
 /** The author reviews what was read before it replaces any tier. */
-export function PastePanel({ draft: { labType, dosingMode, tiers }, onUse, onCancel }: Props): ReactNode {
-  const [text, setText] = useState('');
+export function PastePanel({
+  draft: { labType, dosingMode, tiers, pasted },
+  onChangeText,
+  onUse,
+  onCancel,
+}: Props): ReactNode {
+  const text = pasted ?? '';
   const [units, setUnits] = useState(NO_STATED_UNITS);
   const read = useMemo(
     () => (text.trim() === '' ? null : pasteTable(text, { labType, dosingMode }, units)),
@@ -68,8 +74,8 @@ export function PastePanel({ draft: { labType, dosingMode, tiers }, onUse, onCan
         hint="Copy it from a spreadsheet or Word, with its headings."
         value={text}
         error={read?.ok === false ? read.message : undefined}
-        onChangeText={(pasted) => {
-          setText(pasted);
+        onChangeText={(changed) => {
+          onChangeText(changed);
           setUnits(NO_STATED_UNITS);
         }}
         testID="paste-text"

@@ -66,21 +66,25 @@ export const TierCard = memo(function TierCard({
       </Touchable>
       {open && (
         <FoldBody>
-          {(Object.keys(tier.unread) as TierField[]).map((field) => (
-            <Callout
-              key={field}
-              tint="amber"
-              text={`The sheet says “${tier.unread[field]}”. Enter what it means below, or keep its words.`}
-            >
-              <Button
-                label="Keep as a note"
-                look="outlined"
-                compact
-                onPress={() => onChange(keptAsNote(tier, field))}
-                testID="tier-keep-as-note"
-              />
-            </Callout>
-          ))}
+          {(Object.entries(tier.sheetWords) as [TierField, string][]).map(([field, words]) =>
+            field in tier.unread ? (
+              <Callout
+                key={field}
+                tint="amber"
+                text={`The sheet says “${words}”. Enter what it means below, or keep its words.`}
+              >
+                <Button
+                  label="Keep as a note"
+                  look="outlined"
+                  compact
+                  onPress={() => onChange(keptAsNote(tier, field))}
+                  testID="tier-keep-as-note"
+                />
+              </Callout>
+            ) : (
+              <Callout key={field} tint="neutral" text={`The sheet says “${words}”.`} />
+            ),
+          )}
           <TierFields tier={tier} feedback={feedback} onChange={onChange} labUnit={labUnit} />
           <Row>
             <Button

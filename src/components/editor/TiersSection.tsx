@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { withNewTier, withTiers } from '../../utils/draft/editDraft';
 import { fieldFeedback } from '../../utils/draft/feedback';
@@ -18,7 +18,7 @@ export function TiersSection({
   ...props
 }: TierListProps & { newTierId: () => string }): ReactNode {
   const { draft, feedback, edit, onOpenTier } = props;
-  const [pasting, setPasting] = useState(false);
+  const setPasted = (pasted: string | null): void => edit((current) => ({ ...current, pasted }));
   const { error, attention } = fieldFeedback(feedback, 'tiers');
   const errorView = useReveal(attention);
   const isFull = draft.tiers.length >= MAX_TIERS;
@@ -43,20 +43,21 @@ export function TiersSection({
         </View>
       )}
       {isFull && <Callout tint="neutral" text={`A protocol has at most ${MAX_TIERS} tiers.`} />}
-      {pasting ? (
+      {draft.pasted !== null ? (
         <PastePanel
           draft={draft}
-          onCancel={() => setPasting(false)}
+          onChangeText={setPasted}
+          onCancel={() => setPasted(null)}
           onUse={(tiers) => {
             edit((current) => withTiers(current, tiers));
             onOpenTier(null);
-            setPasting(false);
+            setPasted(null);
           }}
         />
       ) : (
         <Row basis={150}>
           <Button label="Add tier" icon="add" disabled={isFull} onPress={addTier} testID="editor-add-tier" />
-          <Button label="Paste a table" icon="paste" onPress={() => setPasting(true)} testID="editor-paste" />
+          <Button label="Paste a table" icon="paste" onPress={() => setPasted('')} testID="editor-paste" />
         </Row>
       )}
       {draft.tiers.length === 0 && (

@@ -38,6 +38,7 @@ export interface TextFieldProps
   onSettle?: () => void;
   /** Turns Done into Next. */
   onNext?: () => void;
+  onDone?: () => void;
   ref?: Ref<Focusable>;
 }
 
@@ -50,6 +51,7 @@ export const TextField = memoControl(function TextField({
   sign,
   onSettle,
   onNext,
+  onDone,
   ref,
   placeholder,
   autoFocus,
@@ -96,7 +98,7 @@ export const TextField = memoControl(function TextField({
           blurOnSubmit={Platform.OS === 'web' ? false : undefined}
           onSubmitEditing={() => {
             onSettle?.();
-            onNext?.();
+            (onNext ?? onDone)?.();
           }}
           onFocus={() => setFocused(true)}
           onBlur={() => {

@@ -2,13 +2,10 @@ import { useCallback, useRef, type ReactNode } from 'react';
 import { FlatList, Platform, ScrollView, StyleSheet, View, type FlatListProps } from 'react-native';
 import { space } from '../theme/tokens';
 import { RevealContext } from './reveal';
-import { columnStyle, ScreenFrame, type FrameProps } from './ScreenFrame';
+import { columnStyle, KEYBOARD_STOP, ScreenFrame, type FrameProps } from './ScreenFrame';
 import { STACK } from './stack';
 
 const REVEAL_MARGIN = 72;
-
-// A browser's keyboard can scroll only what it can focus.
-const KEYBOARD_STOP = Platform.OS === 'web' ? 0 : undefined;
 
 export function Screen({
   children,

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Platform,
+  ScrollView,
   StyleSheet,
   View,
   type StyleProp,
@@ -27,6 +28,9 @@ export interface FrameProps {
   /** For a screen with no tab bar under it. */
   standalone?: boolean;
 }
+
+/** A browser's keyboard can scroll only what it can focus. */
+export const KEYBOARD_STOP = Platform.OS === 'web' ? 0 : undefined;
 
 export function columnStyle(wide: boolean | undefined): StyleProp<ViewStyle> {
   return [styles.column, wide && styles.wide];
@@ -68,9 +72,13 @@ export function ScreenFrame({
           </Inline>
         )}
         {message && (
-          <View style={[columnStyle(wide), styles.message]}>
+          <ScrollView
+            tabIndex={KEYBOARD_STOP}
+            style={styles.message}
+            contentContainerStyle={columnStyle(wide)}
+          >
             <Callout {...message} announce testID="screen-message" />
-          </View>
+          </ScrollView>
         )}
         {children}
       </View>
@@ -85,5 +93,6 @@ const styles = StyleSheet.create({
   header: { minHeight: 56, paddingVertical: space.xs, alignContent: 'center' },
   lead: { flexDirection: 'row', alignItems: 'center', flexShrink: 1 },
   leadWithBack: { marginLeft: -space.md },
-  message: { paddingBottom: space.sm },
+  // With large text a long message would leave no room for the screen under it.
+  message: { flexGrow: 0, flexShrink: 0, maxHeight: '35%', marginBottom: space.sm },
 });

@@ -49,7 +49,7 @@ export const ProtocolRow = memo(function ProtocolRow({ protocol, onOpen, onDelet
 });
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', paddingRight: space.xs },
+  card: { display: 'flex', flexDirection: 'row', paddingRight: space.xs },
   body: {
     flex: 1,
     flexDirection: 'column',

@@ -14,6 +14,7 @@ export const FONTS = { regular: family('IBMPlexSans_400Regular'), strong: family
 /** `grows` limits how far type that is already large follows the user's text size, so that it still fits. */
 export const TYPE = {
   figure: { size: 42, line: 48, grows: 1.4, strong: true },
+  unit: { size: 18, line: 24, grows: 1.3, strong: true },
   title: { size: 22, line: 28, grows: 1.4, strong: true },
   heading: { size: 17, line: 23, grows: 2, strong: true },
   value: { size: 18, line: 24, grows: 2, strong: true },

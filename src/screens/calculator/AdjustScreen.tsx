@@ -13,6 +13,16 @@ import { sourceOf } from '../../utils/protocol/source';
 import type { ScreenProps } from '../navigation/routes';
 import { CalculatorScreen } from './CalculatorScreen';
 
+function renderTable({ result, request: { protocol } }: Calculation): ReactNode {
+  const matched = result?.kind === 'start' ? null : result;
+  return (
+    <>
+      <RangeStrip protocol={protocol} lab={matched?.lab} />
+      <NomogramTable protocol={protocol} matchedTierId={matched?.tier.id} testID="adjust-table" />
+    </>
+  );
+}
+
 export function AdjustScreen({ navigation }: ScreenProps<'Adjust'>): ReactNode {
   const { actions } = useApp().patient.getState();
   const viewTable = useCallback((id: string) => navigation.navigate('Reference', { id }), [navigation]);
@@ -24,12 +34,9 @@ export function AdjustScreen({ navigation }: ScreenProps<'Adjust'>): ReactNode {
     setRound(round + 1);
   };
 
-  const renderDetail = ({ result: answer, request: { protocol } }: Calculation): ReactNode => {
-    const result = answer?.kind === 'start' ? null : answer;
+  const renderDetail = ({ result, request: { protocol } }: Calculation): ReactNode => {
     return (
       <>
-        <RangeStrip protocol={protocol} lab={result?.lab} />
-        <NomogramTable protocol={protocol} matchedTierId={result?.tier.id} testID="adjust-table" />
         <SourceCard
           source={result?.source ?? sourceOf(protocol)}
           onViewTable={viewTable}
@@ -53,5 +60,13 @@ export function AdjustScreen({ navigation }: ScreenProps<'Adjust'>): ReactNode {
     );
   };
 
-  return <CalculatorScreen key={round} title="Adjust" mode="adjust" renderDetail={renderDetail} />;
+  return (
+    <CalculatorScreen
+      key={round}
+      title="Adjust"
+      mode="adjust"
+      renderTable={renderTable}
+      renderDetail={renderDetail}
+    />
+  );
 }

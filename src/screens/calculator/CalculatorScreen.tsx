@@ -1,4 +1,5 @@
-import { memo, useCallback, type ReactNode } from 'react';
+import { memo, useCallback, useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '../../components/base/Button';
 import { Answer } from '../../components/dose/Answer';
@@ -7,22 +8,29 @@ import { EmptyReadout } from '../../components/dose/EmptyReadout';
 import { PatientForm } from '../../components/dose/PatientForm';
 import { Panes } from '../../components/layout/Panes';
 import { Screen } from '../../components/layout/Screen';
+import { useTheme } from '../../components/theme/theme';
 import { useApp, useProtocol } from '../../services/appContext';
 import { findProtocol } from '../../services/stores/protocolStore';
 import type { Calculation, Mode } from '../../utils/dosing/calculation';
+import type { CalcInput } from '../../utils/dosing/input';
 import { PrivacyCover } from './PrivacyCover';
 import { ProtocolSelect } from './ProtocolSelect';
 import { useCalculation } from './useCalculation';
 
 interface BodyProps {
   mode: Mode;
-  /** What follows the dose. */
+  /** Under the dose on a phone, and under the inputs where there are two panes. */
+  renderTable?: (calculation: Calculation) => ReactNode;
+  /** What comes last. */
   renderDetail: (calculation: Calculation) => ReactNode;
 }
 
-const Body = memo(function Body({ mode, renderDetail }: BodyProps): ReactNode {
+/** In a window with fewer points than this, at the user's text size, the form leaves the dose out of sight. */
+const SHORT_WINDOW = 720;
+
+const Body = memo(function Body({ mode, renderTable, renderDetail }: BodyProps): ReactNode {
   const { patient, protocols } = useApp();
-  const { protocolId, actions } = useStore(patient);
+  const { protocolId, input, actions } = useStore(patient);
   const chosen = useProtocol(protocolId);
   const lacksTiers = mode === 'adjust' && chosen?.tiers.length === 0;
   const calculation = useCalculation(mode, lacksTiers ? null : chosen, patient);
@@ -31,6 +39,14 @@ const Body = memo(function Body({ mode, renderDetail }: BodyProps): ReactNode {
     [actions, protocols],
   );
   const parts = calculation && { calculation, actions, idPrefix: mode };
+  const table = calculation && renderTable?.(calculation);
+
+  const { room, textScale } = useTheme();
+  const beside = room === 'double';
+  const isShort = useWindowDimensions().height / textScale < SHORT_WINDOW && !beside;
+  const [doneWith, setDoneWith] = useState<CalcInput | null>(null);
+  const showAnswer = doneWith === input && Object.keys(calculation?.errors ?? {}).length === 0;
+
   return (
     <Panes
       first={
@@ -42,14 +58,22 @@ const Body = memo(function Body({ mode, renderDetail }: BodyProps): ReactNode {
             withTiersOnly={mode === 'adjust'}
             testID={`${mode}-protocol`}
           />
-          {parts && <PatientForm {...parts} autoFocus={mode === 'adjust'} />}
+          {parts && (
+            <PatientForm
+              {...parts}
+              autoFocus={mode === 'adjust'}
+              onDone={() => isShort && setDoneWith(input)}
+            />
+          )}
           <ConfirmBanner />
+          {beside && table}
         </>
       }
       second={
         parts ? (
           <>
-            <Answer {...parts} />
+            <Answer {...parts} attention={Number(showAnswer)} />
+            {!beside && table}
             {renderDetail(parts.calculation)}
           </>
         ) : (

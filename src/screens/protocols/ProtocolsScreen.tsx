@@ -60,7 +60,7 @@ export function ProtocolsScreen({ navigation, route }: ScreenProps<'Protocols'>)
 
   const importButton = (
     <Button
-      label="Import a file"
+      label={custom.length > 0 ? 'Import' : 'Import a file'}
       icon="import"
       disabled={status !== 'ready'}
       onPress={() => void importFile()}

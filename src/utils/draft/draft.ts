@@ -21,6 +21,8 @@ export interface TierDraft extends Record<TierText, string> {
   callPrescriber: boolean;
   /** The original text of pasted cells that were not understood. Each blocks Save. */
   unread: Partial<Record<TierField, string>>;
+  /** The same cells, kept in view after their flags are settled. */
+  sheetWords: Partial<Record<TierField, string>>;
 }
 
 /** A neighbour of the no-change tier, and how far its adjoining bound stands from the range. */
@@ -43,6 +45,8 @@ export interface Draft
   initialInfusionUnit: RateUnit;
   weightRule: 'none' | 'cap' | 'adjusted';
   tiers: TierDraft[];
+  /** Text under review in the paste panel, or null while the panel is closed. */
+  pasted: string | null;
   /** The author's word that having no tiers is meant. */
   startOnly: boolean;
   /** Settled at the first edit of the range, so that half-typed values neither make nor break the tie. */
@@ -83,6 +87,7 @@ export function tierDraftOf(id: string, mode: DosingMode, tier?: Tier): TierDraf
     exceptionRate: textOf(tier?.exception?.minCurrentRate),
     exceptionChange: textOf(tier?.exception?.rateChange),
     unread: {},
+    sheetWords: {},
   };
 }
 
@@ -121,6 +126,7 @@ export function draftOf(id: string, protocol?: Protocol): Draft {
     copiedFromName: protocol?.copiedFromName ?? null,
     tiers: protocol?.tiers.map((tier) => tierDraftOf(tier.id, mode, tier)) ?? [],
     startOnly: protocol?.tiers.length === 0,
+    pasted: null,
     rangeLink: null,
   };
 }

@@ -71,7 +71,10 @@ export function readDraft(draft: Draft, now: number): DraftReading {
   const issues = [
     ...protocolIssues({
       ...read.problems,
-      tiers: tiers.length === 0 && !draft.startOnly && 'Add the sheet’s tiers, or tick “Starting dose only”.',
+      // Saving now would store the old tiers under an author who is looking at the new ones.
+      tiers: draft.pasted?.trim()
+        ? 'The pasted table is not in use yet. Use it or cancel it first.'
+        : tiers.length === 0 && !draft.startOnly && 'Add the sheet’s tiers, or tick “Starting dose only”.',
     }),
     ...tiers.flatMap((reading) => reading.issues),
     ...validateProtocol(protocol),

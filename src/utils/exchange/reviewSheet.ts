@@ -21,7 +21,7 @@ function typeSize(protocol: Protocol, rows: TableRow[], groups: WorkedGroup[]): 
     Math.max(protocol.note.length, protocol.sourceCitation.length) / 45 + allFacts(protocol).length;
   const lines =
     21 + proseLines + (rows.length + remarkLines) / columns + groups.flatMap((group) => group.rows).length;
-  const roomy = Math.min(9, 440 / lines);
+  const roomy = Math.min(9, 465 / lines);
   return Number((roomy > 8 ? roomy : Math.max(6, Math.min(8, 520 / lines))).toFixed(1));
 }
 
@@ -29,7 +29,7 @@ function tierTable(headings: Heading[], rows: TableRow[]): Markup {
   const span = headings.length - 1;
   const body = rows.map(
     (row) =>
-      markup`<tbody class="${row.zone ?? ''}"><tr><th>${row.bounds}</th>${
+      markup`<tbody class="${row.zone ?? ''}"><tr><th>${row.bounds}${row.zone === 'within' && ' (target)'}</th>${
         row.cells?.map((cell) => markup`<td>${cell}</td>`) ??
         markup`<td colspan="${span}"><b>${row.orders}</b></td>`
       }</tr>${row.remark !== '' && markup`<tr><td></td><td class="remark" colspan="${span}">${row.remark}</td></tr>`}</tbody>`,
@@ -44,7 +44,7 @@ function tierSection(headings: Heading[], rows: TableRow[]): Markup {
     rows.length > MOST_ROWS_IN_ONE_COLUMN
       ? markup`<div class="pair">${tierTable(headings, rows.slice(0, half))}${tierTable(headings, rows.slice(half))}</div>`
       : tierTable(headings, rows);
-  return markup`<h2>Adjustment</h2>${tables}<p class="quiet">The boxed row holds the target. ${TABLE_CONVENTIONS}</p>`;
+  return markup`<h2>Adjustment</h2>${tables}<p class="quiet">${TABLE_CONVENTIONS}</p>`;
 }
 
 function doseSection(protocol: Protocol, settings: DosingSettings, groups: WorkedGroup[]): Markup {

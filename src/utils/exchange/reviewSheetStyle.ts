@@ -22,8 +22,8 @@ th, td { padding: ${points > 8 ? 0.2 : 0.04}em .4em; text-align: left; vertical-
 thead th { border-bottom: 1pt solid #0e1f24; vertical-align: bottom; }
 tbody { border-bottom: .5pt solid #9fb0b5; break-inside: avoid; }
 tbody th { white-space: nowrap; }
-.within { border: 1.2pt solid #0e1f24; }
-.remark { font-style: italic; overflow-wrap: anywhere; }
+.within { font-weight: bold; }
+.remark { font-style: italic; font-weight: normal; overflow-wrap: anywhere; }
 .doses { white-space: nowrap; font-size: .94em; }
 .figure { text-align: right; }
 .signatures { break-inside: avoid; }

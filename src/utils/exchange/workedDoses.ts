@@ -58,6 +58,7 @@ export function workedDoses(protocol: Protocol, settings: DosingSettings): Worke
   const withExamples = hasRate && protocol.tiers.length <= MOST_TIERS_WITH_EXAMPLES;
   const tierGroup = (tier: Tier): WorkedGroup => {
     const { rateChange: change, rateChangeUnit: unit } = tier;
+    const hold = tier.holdMinutes > 0 ? `Hold ${tier.holdMinutes} min; change` : 'Change';
     const fromStart = (basis: Basis): string =>
       formatNumber(changedRate(cappedDose(start.rate, 'rate', basis).value.units, change, unit, basis).value);
     return {
@@ -65,8 +66,8 @@ export function workedDoses(protocol: Protocol, settings: DosingSettings): Worke
       rows: present([
         tier.bolus !== 0 && row('Bolus, units', dose(bolusOrder(tier), 'bolus')),
         change !== 0 &&
-          row('Change, units/h', (basis) => signed(inUnits(change, unit, basis).units.toNumber(), '')),
-        change !== 0 && withExamples && row('Starting rate becomes', fromStart),
+          row(`${hold}, units/h`, (basis) => signed(inUnits(change, unit, basis).units.toNumber(), '')),
+        change !== 0 && withExamples && row('If at the starting rate', fromStart),
       ]),
     };
   };

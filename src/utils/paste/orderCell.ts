@@ -112,7 +112,7 @@ const CLAUSES: readonly Clause[] = [
   clause(WHEN, readRecheck, 'recheck'),
 ];
 
-const NOTHING = /^(?:none|nil|no|n\/a|-+)$/;
+const NOTHING = /^(?:none|nil|no|-+)$/;
 
 /** Both sets of orders, or null where they contradict each other. */
 export function combine(known: PastedOrders, added: PastedOrders): PastedOrders | null {

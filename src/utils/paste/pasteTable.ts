@@ -73,6 +73,7 @@ export function pasteTable(
     ...tierDraftOf(`p${index + 1}`, dosingMode),
     ...orders,
     unread,
+    sheetWords: unread,
   }));
   return succeed({
     tiers: sortedTiers(tiers),

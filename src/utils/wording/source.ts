@@ -7,7 +7,7 @@ export function sourceTag(source: Source): string {
 }
 
 export function reviewStatus(source: Source): string {
-  if (source.kind === 'custom') return 'Entered locally. Checking it is up to your site';
+  if (source.kind === 'custom') return 'Yours to check against your sheet';
   if (source.reviewCount === 0) return 'Not yet checked by a clinician';
   if (source.reviewCount < REVIEWS_NEEDED)
     return `Checked by ${source.reviewCount} of ${REVIEWS_NEEDED} clinicians`;
