@@ -120,6 +120,10 @@ describe('clock times', () => {
 test('“stop and call” gives no rate and no restart, and keeps the protocol’s note', () => {
   const result = adjust({ protocol: sheet('ject'), lab: 'more than 200' });
   expect(result).toMatchObject({ kind: 'stop', zone: 'above', notices: [{ kind: 'protocolNote' }] });
+  expect(workingOf(result)).toEqual([
+    'Weight: 80 kg',
+    'Row: aPTT more than 200 s takes the row “more than 200”',
+  ]);
   expect(result).not.toHaveProperty('rate');
   expect(result).not.toHaveProperty('restartAt');
   expect(adjust({ protocol: sheet('ject'), lab: '200' }).holdMinutes).toBe(120);

@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 import { protocolFromSheet } from '../support/protocols';
 
+fc.configureGlobal({ seed: 20270107, numRuns: 150 });
+
 const SCALES = {
   aPTT: { from: 20, per: 1 },
   antiXa: { from: 10, per: 100 },

@@ -49,6 +49,14 @@ test('a new patient has every field missing and none in error', () => {
   ]);
 });
 
+test('a new patient’s rate is asked for in units/h, with nothing confirmed', () => {
+  expect(EMPTY_INPUT).toMatchObject({
+    currentRate: { unit: 'units/h' },
+    shownRateUnit: 'units/h',
+    confirmed: [],
+  });
+});
+
 test('the dosing weight is known before there is a result', () => {
   expect(calculationOf('adjust', request(), null).scale.kg.toNumber()).toBe(80);
 });

@@ -1,5 +1,4 @@
 // Calls the engine as the screens do: with typed text.
-import fc from 'fast-check';
 import { BUILT_INS } from '../../src/services/builtIns';
 import { calculateAdjustment } from '../../src/utils/dosing/adjust';
 import { EMPTY_INPUT } from '../../src/utils/dosing/input';
@@ -7,8 +6,6 @@ import { calculateStart } from '../../src/utils/dosing/start';
 import { FIRST_SETTINGS } from '../../src/utils/settings';
 import { HOSPITAL_SHEETS } from '../fixtures/hospitalSheets';
 import { protocolFromSheet } from '../support/protocols';
-
-fc.configureGlobal({ seed: 20270107, numRuns: 150 });
 
 export const NOW = new Date(2027, 0, 7, 23, 30).getTime();
 

@@ -25,6 +25,12 @@ describe('matching a tier', () => {
     expect(noticesOf(adjust({ lab: '45' }))).toEqual([]);
   });
 
+  test('35 lies between the rows “less than 35” and “36–45”', () => {
+    expect(
+      noticesOf(adjust({ protocol: withTier(weightBased, 1, { lower: '36' }), lab: '35' })),
+    ).toMatchObject([{ kind: 'betweenRows' }]);
+  });
+
   test('a shared bound belongs to the upper tier, unless that says “more than”', () => {
     expect(rowAt({ protocol: withTier(weightBased, 1, { upper: '46' }), lab: '46' })).toBe('46–70');
     expect(rowAt({ lab: '90' })).toBe('71–90');
@@ -178,6 +184,10 @@ describe('the current rate', () => {
       ['units/kg/h', 'mL/h'],
       ['mL/h'],
     ]);
+  });
+
+  test('in doubt is not offered per kg without a weight', () => {
+    expect(likelyRateUnits({ text: '18', unit: 'units/h' }, { kg: null, concentration: null })).toEqual([]);
   });
 
   test('“1.440” is refused as ambiguous', () => {

@@ -43,6 +43,7 @@ test.each([
   ['8e1', undefined, LETTERS],
   ['1e2', undefined, LETTERS],
   ['80kg', undefined, LETTERS],
+  ['1,440x', 'units/h', LETTERS],
   ['8-0', undefined, LETTERS],
   ['0x50', undefined, LETTERS],
   ['Infinity', undefined, LETTERS],

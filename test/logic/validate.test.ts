@@ -1,3 +1,4 @@
+import { stripOf } from '../../src/utils/protocol/strip';
 import { zonesOf } from '../../src/utils/protocol/tiers';
 import { validateProtocol } from '../../src/utils/protocol/validate';
 import { longSheet, protocolFromSheet } from '../support/protocols';
@@ -135,6 +136,7 @@ test.each([
   [1, { upper: null }, 't3.lower: Overlaps the ≥35 tier.'],
   [1, { lower: null }, 't2.lower: Overlaps the <35 tier.'],
   [1, { upper: '44.9' }, 't3.lower: Leaves a gap after the 35–44.9 tier.'],
+  [4, { lower: '95' }, 't5.lower: Leaves a gap after the 71–90 tier.'],
   [0, { lower: '9' }, 't1.lower: Must be 10 to 200 s.'],
   [4, { upper: '201' }, 't5.upper: Must be 10 to 200 s.'],
   [4, { upper: '80' }, `t5.lower: ${EMPTY}`],
@@ -174,6 +176,7 @@ test.each([
 
 test.each([
   ['neighbours that touch', withTier(base, 1, { upper: '46' })],
+  ['a target in the first tier', { ...base, tiers: base.tiers.slice(2) }],
   ['a range inside its tier', { ...base, rangeLow: '50', rangeHigh: '60' }],
   ['calls from the very edges of the range', { ...base, callBelow: '46', callAbove: '70' }],
   ['a cap of 0 on no bolus', withTier(base, 2, { bolusCap: 0 })],
@@ -226,5 +229,14 @@ test('while no tier holds the range, only tiers clear of it have a zone', () => 
     'within',
     'above',
     'above',
+  ]);
+});
+
+test('the range strip draws a valid table without a break, and marks gaps and overlaps', () => {
+  const { bars, faults: none } = stripOf(sheet('ject'));
+  expect([bars.slice(0, -1).map((bar) => bar.to), none]).toEqual([bars.slice(1).map((bar) => bar.from), []]);
+  expect(stripOf(withTier(base, 1, { lower: '30', upper: '40' })).faults.map(({ kind }) => kind)).toEqual([
+    'overlap',
+    'gap',
   ]);
 });
