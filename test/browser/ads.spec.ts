@@ -3,14 +3,9 @@ import { adjust } from '../support/steps';
 import { expect, test } from './support/test';
 import { STAND_INS_URL } from './support/user';
 
+/** Gives the switch for airplane mode. Online is emulated too, since the tests may run with no network. */
 async function openScript(user, query) {
-  await user.open({}, `${STAND_INS_URL}/?${query}`);
-  for (const step of ['disclaimer-accept', 'disclaimer-continue']) await user.tap(step);
-}
-
-test('check 10: offline, the result appears and the ad slot is hidden', async ({ user, page, context }) => {
-  // Online is emulated too, since the computer that runs the tests may have no network.
-  const devTools = await context.newCDPSession(page);
+  const devTools = await user.page.context().newCDPSession(user.page);
   await devTools.send('Network.enable');
   const setOffline = (offline) =>
     devTools.send('Network.emulateNetworkConditions', {
@@ -20,7 +15,13 @@ test('check 10: offline, the result appears and the ad slot is hidden', async ({
       uploadThroughput: -1,
     });
   await setOffline(false);
-  await openScript(user, 'banner=banner');
+  await user.open({}, `${STAND_INS_URL}/?${query}`);
+  for (const step of ['disclaimer-accept', 'disclaimer-continue']) await user.tap(step);
+  return setOffline;
+}
+
+test('check 10: offline, the result appears and the ad slot is hidden', async ({ user }) => {
+  const setOffline = await openScript(user, 'banner=banner');
   await user.sees('ad-slot', 'Placeholder banner');
   await setOffline(true);
   await user.type('calculate-weight', '80');

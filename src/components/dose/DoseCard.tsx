@@ -11,6 +11,7 @@ import { Callout } from '../base/Callout';
 import { Icon } from '../base/Icon';
 import { Text } from '../base/Text';
 import { Inline } from '../layout/Row';
+import { STACK } from '../layout/stack';
 import { zoneLook } from '../table/zoneLook';
 import { makeStyles, useTheme } from '../theme/theme';
 import { radius, space, type Tint } from '../theme/tokens';
@@ -98,8 +99,8 @@ export function DoseCard({ result, idPrefix }: { result: CalcResult; idPrefix: s
 }
 
 const useStyles = makeStyles((colors) => ({
-  result: { gap: space.sm },
-  readout: { borderRadius: radius.lg, backgroundColor: colors.readout },
+  result: { ...STACK, gap: space.sm },
+  readout: { ...STACK, borderRadius: radius.lg, backgroundColor: colors.readout },
   band: {
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,

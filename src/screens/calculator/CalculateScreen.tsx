@@ -30,7 +30,7 @@ export function CalculateScreen({ navigation }: ScreenProps<'Calculate'>): React
         {rate && (
           <Button
             label="Adjust from this dose"
-            icon="adjust"
+            icon="next"
             onPress={() => adjustFrom(rate)}
             testID="adjust-from-dose"
           />

@@ -8,21 +8,29 @@ import { allFacts, CONFIRM_BANNER, TABLE_CONVENTIONS } from '../wording/protocol
 import { reviewStatus, sourceLines, sourceTag } from '../wording/source';
 import { tableOf, type Heading, type TableRow } from '../wording/table';
 import { markup, type Markup } from './markup';
-import { reviewSheetStyle } from './reviewSheetStyle';
+import { reviewSheetStyle, type Density } from './reviewSheetStyle';
 import { CAPPED_MARK, SHEET_WEIGHTS, workedDoses, type WorkedGroup } from './workedDoses';
 
 const MOST_ROWS_IN_ONE_COLUMN = 12;
 
-/** The largest type that fits one page. Below 6 pt it would be misread, so the sheet runs on instead. */
-function typeSize(protocol: Protocol, rows: TableRow[], groups: WorkedGroup[]): number {
+function densityOf(protocol: Protocol, rows: TableRow[], groups: WorkedGroup[]): Density {
   const columns = rows.length > MOST_ROWS_IN_ONE_COLUMN ? 2 : 1;
-  const remarkLines = rows.reduce((sum, row) => sum + Math.ceil((row.remark.length * columns) / 100), 0);
-  const proseLines =
-    Math.max(protocol.note.length, protocol.sourceCitation.length) / 45 + allFacts(protocol).length;
-  const lines =
-    21 + proseLines + (rows.length + remarkLines) / columns + groups.flatMap((group) => group.rows).length;
-  const roomy = Math.min(9, 465 / lines);
-  return Number((roomy > 8 ? roomy : Math.max(6, Math.min(8, 520 / lines))).toFixed(1));
+  const linesOf = (texts: string[], perLine: number): number =>
+    texts.reduce((sum, text) => sum + Math.ceil(text.length / perLine), 0);
+  const remarks = linesOf(
+    rows.map((row) => row.remark),
+    100 / columns,
+  );
+  const facts = linesOf(
+    allFacts(protocol).map((fact) => fact.value),
+    42,
+  );
+  const source =
+    linesOf([...sourceLines(sourceOf(protocol)), protocol.publication?.provenance ?? ''], 56) + 1;
+  return {
+    tableLines: (rows.length + remarks) / columns + groups.flatMap((group) => group.rows).length,
+    proseLines: Math.max(facts, source),
+  };
 }
 
 function tierTable(headings: Heading[], rows: TableRow[]): Markup {
@@ -79,7 +87,7 @@ export function reviewSheetHtml(protocol: Protocol, settings: DosingSettings, no
     markup`<div class="signature"><span>${who}: name and role</span><span>Signature</span><span>Date</span></div>`;
   return markup`<!doctype html><html lang="en"><head><meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
-<title>${protocol.name} ${source.checkCode}</title>${reviewSheetStyle(typeSize(protocol, rows, groups))}</head><body>
+<title>${protocol.name} ${source.checkCode}</title>${reviewSheetStyle(densityOf(protocol, rows, groups))}</head><body>
 <header><div><span class="quiet">Tierline review sheet · Unfractionated heparin, adults only</span><h1>${protocol.name}</h1></div>
 <div class="code"><span class="quiet">Check code</span><b>${source.checkCode}</b></div></header>
 <div class="pair"><section><h2>Protocol</h2><dl>${allFacts(protocol).map(({ label, value }) => markup`<dt>${label}</dt><dd>${value}</dd>`)}</dl></section>

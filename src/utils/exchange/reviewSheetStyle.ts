@@ -1,7 +1,26 @@
 import { markup, type Markup } from './markup';
 
+export interface Density {
+  tableLines: number;
+  proseLines: number;
+}
+
+/** A Letter page, less its margins, rules and the room to sign in. */
+const PAGE_POINTS = 670;
+/** The header, headings, captions and footer. */
+const FIXED_EMS = 28;
+
+/** The largest type that fits one page. Below 6 points it would be misread, so the sheet runs on instead. */
+function fit({ tableLines, proseLines }: Density): { points: string; padding: number } {
+  const pointsAt = (padding: number): number =>
+    PAGE_POINTS / (FIXED_EMS + proseLines * 1.4 + tableLines * (1.25 + 2 * padding));
+  const padding = pointsAt(0.2) >= 8 ? 0.2 : 0.03;
+  return { points: Math.max(6, Math.min(9, pointsAt(padding))).toFixed(1), padding };
+}
+
 /** Black on white with rules, since wards print without colour or backgrounds. */
-export function reviewSheetStyle(points: number): Markup {
+export function reviewSheetStyle(density: Density): Markup {
+  const { points, padding } = fit(density);
   return markup`<style>
 @page { margin: 10mm 12mm; }
 * { box-sizing: border-box; }
@@ -18,7 +37,7 @@ small, dt, .quiet { color: #44585f; font-weight: normal; }
 dl { display: grid; grid-template-columns: max-content 1fr; gap: .2em 1em; margin: 0; }
 dd { margin: 0; white-space: pre-line; }
 table { width: 100%; border-collapse: collapse; overflow-wrap: normal; }
-th, td { padding: ${points > 8 ? 0.2 : 0.04}em .4em; text-align: left; vertical-align: top; }
+th, td { padding: ${padding}em .4em; text-align: left; vertical-align: top; }
 thead th { border-bottom: 1pt solid #0e1f24; vertical-align: bottom; }
 tbody { border-bottom: .5pt solid #9fb0b5; break-inside: avoid; }
 tbody th { white-space: nowrap; }
