@@ -1,14 +1,15 @@
-import { useDeferredValue, useMemo, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { hasReadableBounds } from '../../utils/draft/readTierDraft';
 import type { Protocol } from '../../utils/protocol/schema';
 import { Text } from '../base/Text';
 import { Section } from '../layout/Section';
+import { useAfterPaint } from '../layout/useAfterPaint';
 import { NomogramTable } from '../table/NomogramTable';
 import { RangeStrip } from '../table/RangeStrip';
 
 export function PreviewSection({ preview }: { preview: Protocol }): ReactNode {
   // The typed character is drawn first. No dose is read from here, so a frame's lag is harmless.
-  const deferred = useDeferredValue(preview);
+  const deferred = useAfterPaint(preview);
   const protocol = useMemo(
     () => ({ ...deferred, tiers: deferred.tiers.filter(hasReadableBounds) }),
     [deferred],

@@ -1,9 +1,10 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { feedbackFor } from '../../utils/draft/feedback';
 import { LABS } from '../../utils/labs';
 import type { Protocol } from '../../utils/protocol/schema';
 import { zonesOf } from '../../utils/protocol/tiers';
 import { RowCard } from '../base/Card';
+import { useAfterPaint } from '../layout/useAfterPaint';
 import type { DraftProps } from './binding';
 import { TierCard } from './TierCard';
 
@@ -16,7 +17,7 @@ export interface TierListProps extends DraftProps {
 export function TierList(props: TierListProps): ReactNode {
   const { draft, edit, openTierId, onOpenTier } = props;
   // A keystroke in the range can change every closed card, so those follow once the character is drawn.
-  const behind = useDeferredValue(props);
+  const behind = useAfterPaint(props);
   const zones = new Map(
     zonesOf(behind.preview).map((zone, index) => [behind.preview.tiers[index]?.id, zone]),
   );

@@ -1,9 +1,8 @@
 // On Android and the web the real picker lies unseen over the app's face, and a tap opens the platform's own list.
 // Calling its focus() instead would lean on React Native's legacy UIManager. iOS has its own file.
 import { Picker } from '@react-native-picker/picker';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
-import { Afterwards } from '../layout/Afterwards';
 import { makeStyles } from '../theme/theme';
 import { typeStyle } from '../theme/typography';
 import type { ChoiceProps, PickerControlProps } from './choice';
@@ -42,13 +41,12 @@ export function PickerControl<Value extends string>({
 }: PickerControlProps<Value>): ReactNode {
   const fieldStyles = useFieldStyles();
   const [focused, setFocused] = useState(false);
+  // It may hold hundreds of protocols, and no screen need wait for them.
+  const mounted = useDeferredValue(true, false);
   return (
     <View style={[style, focused && fieldStyles.focused]}>
       {children}
-      {/* It may hold hundreds of protocols, and no screen need wait for them. */}
-      <Afterwards>
-        <UnseenPicker {...picker} onFocusChange={setFocused} />
-      </Afterwards>
+      {mounted && <UnseenPicker {...picker} onFocusChange={setFocused} />}
     </View>
   );
 }
