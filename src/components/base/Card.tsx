@@ -1,13 +1,13 @@
-import { Card as GluestackCard } from '@gluestack-ui/themed/build/components/Card';
 import { Children, memo, type PropsWithChildren, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { STACK } from '../layout/stack';
 import { makeStyles } from '../theme/theme';
 import { radius, space } from '../theme/tokens';
 
+// Not gluestack's: its components are never freed once mounted, and cards come and go with every result.
 export function Card({ flush, style, ...rest }: ViewProps & { flush?: boolean }): ReactNode {
   const styles = useStyles();
-  return <GluestackCard style={[styles.card, !flush && styles.padded, style]} {...rest} />;
+  return <View style={[styles.card, !flush && styles.padded, style]} {...rest} />;
 }
 
 const Rule = memo(function Rule(): ReactNode {

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { keepUnitsAttached } from '../../utils/format';
 import type { Step } from '../../utils/wording/result';
 import { Icon } from '../base/Icon';
-import { Tag } from '../base/Tag';
 import { Text } from '../base/Text';
 import { Inline } from '../layout/Row';
 import { useTheme } from '../theme/theme';
@@ -52,7 +51,11 @@ export function DoseStep({ step, testID }: { step: Step; testID: string }): Reac
             {step.unit}{' '}
           </Text>
         </Text>
-        {step.capApplied && <Tag text="cap applied" tint="amber" />}
+        {step.capApplied && (
+          <Text variant="small" strong color="onReadoutCaution">
+            cap applied
+          </Text>
+        )}
       </Inline>
       {step.details.map((detail, index) => (
         <Text key={index} variant="small" color="onReadout">
