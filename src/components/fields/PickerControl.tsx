@@ -3,11 +3,14 @@
 import { Picker } from '@react-native-picker/picker';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
+import { useAfterPaint } from '../layout/useAfterPaint';
 import { makeStyles } from '../theme/theme';
 import { typeStyle } from '../theme/typography';
 import type { ChoiceProps, PickerControlProps } from './choice';
 import { useFieldStyles } from './FieldFrame';
 import { pickerItems } from './pickerItems';
+
+const SHORT_LIST = 30;
 
 function UnseenPicker<Value extends string>({
   label,
@@ -41,8 +44,9 @@ export function PickerControl<Value extends string>({
 }: PickerControlProps<Value>): ReactNode {
   const fieldStyles = useFieldStyles();
   const [focused, setFocused] = useState(false);
-  // It may hold hundreds of protocols, and no screen need wait for them.
-  const mounted = useDeferredValue(true, false);
+  // The face need not wait for the picker's code to load, nor the first frame for hundreds of protocols.
+  const faceIsDrawn = useDeferredValue(true, false);
+  const mounted = useAfterPaint(true, picker.choices.length <= SHORT_LIST) && faceIsDrawn;
   return (
     <View style={[style, focused && fieldStyles.focused]}>
       {children}
