@@ -96,7 +96,6 @@ export const ProtocolSchema = v.strictObject({
 export type Protocol = v.InferOutput<typeof ProtocolSchema>;
 export type Tier = v.InferOutput<typeof TierSchema>;
 export type WeightRule = v.InferOutput<typeof WeightRuleSchema>;
-export type Publication = v.InferOutput<typeof PublicationSchema>;
 export type DosingMode = Protocol['dosingMode'];
 export type Recheck = Tier['recheckHours'];
 export type Bounds = Pick<Tier, 'lower' | 'lowerExclusive' | 'upper' | 'upperExclusive'>;
