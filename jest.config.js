@@ -8,6 +8,7 @@ const UNTRANSPILED = [
   '@?expo',
   '@gluestack',
   '@legendapp',
+  '@lucide',
   '@noble',
   'react-error-boundary',
   'standard-navigation',
@@ -29,8 +30,8 @@ const onPlatform = (platform) => ({
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/test/app/support/setup.ts'],
+  transform: { '\\.mjs$': 'babel-jest' },
   moduleNameMapper: {
-    '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     // Metro reads gesture-handler's source. Jest would mix that with its build.
     '^react-native-gesture-handler$': '<rootDir>/node_modules/react-native-gesture-handler/src',
     '^react-native-gesture-handler/jest-utils$':

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
-import Svg, { Path, Rect } from 'react-native-svg';
 import mark from '../../../assets/brand/mark.json';
+import { svgElement } from './svg';
+
+const [Svg, Rect, Path] = [svgElement('svg'), svgElement('rect'), svgElement('path')];
 
 export function Logo({ size }: { size: number }): ReactNode {
   return (
