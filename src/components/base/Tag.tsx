@@ -1,6 +1,5 @@
-import { Badge } from '@gluestack-ui/themed/build/components/Badge';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../theme/theme';
 import { radius, space, TINTS, type Tint } from '../theme/tokens';
 import { Text } from './Text';
@@ -8,11 +7,11 @@ import { Text } from './Text';
 export const Tag = memo(function Tag({ text, tint = 'accent' }: { text: string; tint?: Tint }): ReactNode {
   const { colors } = useTheme();
   return (
-    <Badge style={[styles.tag, { backgroundColor: colors[TINTS[tint].soft] }]}>
+    <View style={[styles.tag, { backgroundColor: colors[TINTS[tint].soft] }]}>
       <Text variant="caption" strong color={TINTS[tint].ink}>
         {text}
       </Text>
-    </Badge>
+    </View>
   );
 });
 

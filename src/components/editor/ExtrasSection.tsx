@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Draft } from '../../utils/draft/draft';
 import { LABS } from '../../utils/labs';
-import { RowCard } from '../base/Card';
+import { RowCard } from '../base/RowCard';
 import { Text } from '../base/Text';
 import { choicesOf } from '../fields/choice';
 import { Select } from '../fields/Select';

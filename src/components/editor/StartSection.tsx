@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RowCard } from '../base/Card';
+import { RowCard } from '../base/RowCard';
 import { PickerField } from '../fields/PickerField';
 import { TextField } from '../fields/TextField';
 import { BOLUS_CHOICES, RATE_CHOICES } from '../fields/unitChoices';

@@ -3,7 +3,7 @@ import { feedbackFor } from '../../utils/draft/feedback';
 import { LABS } from '../../utils/labs';
 import type { Protocol } from '../../utils/protocol/schema';
 import { zonesOf } from '../../utils/protocol/tiers';
-import { RowCard } from '../base/Card';
+import { RowCard } from '../base/RowCard';
 import { useAfterPaint } from '../layout/useAfterPaint';
 import type { DraftProps } from './binding';
 import { TierCard } from './TierCard';

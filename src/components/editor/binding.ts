@@ -2,6 +2,7 @@
 import type { Draft, DraftText, TierDraft, TierText } from '../../utils/draft/draft';
 import { fieldFeedback, type Feedback } from '../../utils/draft/feedback';
 import { FIELD_LABELS, TIER_FIELD_LABELS } from '../../utils/wording/fields';
+import { GLUESTACK_INPUT } from '../fields/gluestackInput';
 import type { TextFieldProps } from '../fields/TextField';
 
 export type Edit = (change: (draft: Draft) => Draft) => void;
@@ -28,6 +29,7 @@ export function bindDraft({ draft, feedback, edit }: DraftProps, field: DraftTex
     value: draft[field],
     onChangeText: (text) => edit((current) => ({ ...current, [field]: text })),
     testID: `editor-${kebab(field)}`,
+    parts: GLUESTACK_INPUT,
     ...fieldFeedback(feedback, field),
   };
 }
@@ -38,6 +40,7 @@ export function bindTier({ tier, feedback, onChange }: TierProps, field: TierTex
     value: tier[field],
     onChangeText: (text) => onChange({ [field]: text }),
     testID: `tier-${kebab(field)}`,
+    parts: GLUESTACK_INPUT,
     ...fieldFeedback(feedback, field),
   };
 }

@@ -1,4 +1,3 @@
-import { Input, InputField } from '@gluestack-ui/themed/build/components/Input';
 import {
   useEffect,
   useImperativeHandle,
@@ -8,7 +7,7 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { Platform, type TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps, type ViewProps } from 'react-native';
 import { memoControl } from '../base/memoControl';
 import { Text } from '../base/Text';
 import { makeStyles, useTheme } from '../theme/theme';
@@ -16,8 +15,12 @@ import { CONTROL_HEIGHT, space } from '../theme/tokens';
 import { FONTS, TYPE, typeStyle } from '../theme/typography';
 import { FieldFrame, useFieldStyles, type FieldProps } from './FieldFrame';
 
-// gluestack types this component's ref as its props. It is the TextInput.
-const Entry = InputField as unknown as ComponentType<TextInputProps & { ref: Ref<TextInput> }>;
+export interface InputParts {
+  Box: ComponentType<ViewProps & { isInvalid?: boolean }>;
+  Entry: ComponentType<TextInputProps & { ref?: Ref<TextInput> }>;
+}
+
+const PLAIN_INPUT: InputParts = { Box: View, Entry: TextInput };
 
 export interface Focusable {
   focus: () => void;
@@ -29,6 +32,7 @@ export interface TextFieldProps
   onChangeText: (text: string) => void;
   /** Words rather than a number: the full keyboard. */
   words?: boolean;
+  parts?: InputParts;
   /** Stands inside the field: text, or a control that chooses it. */
   unit?: ReactNode;
   /** The unit's name, where `unit` is a control. */
@@ -46,6 +50,7 @@ export const TextField = memoControl(function TextField({
   value,
   onChangeText,
   words,
+  parts: { Box, Entry } = PLAIN_INPUT,
   unit,
   unitName,
   sign,
@@ -64,6 +69,7 @@ export const TextField = memoControl(function TextField({
   const input = useRef<TextInput>(null);
   const [focused, setFocused] = useState(false);
   const { label, error, attention, testID } = frame;
+  const invalid = error !== undefined;
   const spokenUnit = typeof unit === 'string' ? unit : unitName;
 
   useImperativeHandle(ref, () => ({ focus: () => input.current?.focus() }), []);
@@ -73,15 +79,16 @@ export const TextField = memoControl(function TextField({
 
   return (
     <FieldFrame {...frame}>
-      <Input
-        isInvalid={error !== undefined}
-        style={[fieldStyles.box, focused && fieldStyles.focused, error !== undefined && fieldStyles.invalid]}
+      <Box
+        isInvalid={invalid}
+        style={[fieldStyles.box, focused && fieldStyles.focused, invalid && fieldStyles.invalid]}
       >
         {sign}
         <Entry
           ref={input}
           testID={testID}
           aria-label={spokenUnit ? `${label}, ${spokenUnit}` : label}
+          aria-invalid={invalid}
           accessibilityHint={error}
           value={value}
           onChangeText={onChangeText}
@@ -134,7 +141,7 @@ export const TextField = memoControl(function TextField({
         ) : (
           unit
         )}
-      </Input>
+      </Box>
     </FieldFrame>
   );
 });

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/base/Button';
-import { RowCard } from '../../components/base/Card';
+import { RowCard } from '../../components/base/RowCard';
 import { ConfirmDialog } from '../../components/base/ConfirmDialog';
 import { ListRow } from '../../components/base/ListRow';
 import { Overlay } from '../../components/base/Overlay';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { RowCard } from '../../components/base/Card';
+import { RowCard } from '../../components/base/RowCard';
 import { ListRow } from '../../components/base/ListRow';
 import { Heading } from '../../components/base/Text';
 import { Column } from '../../components/layout/Row';

@@ -1,14 +1,13 @@
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import { Button } from '../../components/base/Button';
 import type { Message } from '../../components/base/Callout';
 import { EmptyState } from '../../components/base/EmptyState';
+import { Loading } from '../../components/base/Loading';
 import { Column, Row } from '../../components/layout/Row';
 import { ListScreen } from '../../components/layout/Screen';
 import { ProtocolRow } from '../../components/protocols/ProtocolRow';
-import { useTheme } from '../../components/theme/theme';
 import { useApp } from '../../services/appContext';
 import { pickProtocols, shareProtocols } from '../../services/exchange';
 import { memoize } from '../../utils/memoize';
@@ -23,7 +22,6 @@ const latestFirst = memoize((protocols: Protocol[]) =>
 
 export function ProtocolsScreen({ navigation, route }: ScreenProps<'Protocols'>): ReactNode {
   const app = useApp();
-  const { colors } = useTheme();
   const { custom, status } = useStore(app.protocols);
   const [deletion, setDeletion] = useState<Deletion | null>(null);
   const [message, setMessage] = useState<Message | null>(null);
@@ -82,7 +80,7 @@ export function ProtocolsScreen({ navigation, route }: ScreenProps<'Protocols'>)
         </Row>
       )}
       <StorageProblems onDelete={setDeletion} />
-      {status === 'loading' && <ActivityIndicator aria-label="Loading protocols" color={colors.accent} />}
+      {status === 'loading' && <Loading label="Loading protocols" />}
       {status === 'ready' && custom.length === 0 && (
         <EmptyState
           icon="protocols"
