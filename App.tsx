@@ -3,7 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ThemeProvider } from './src/components/theme/ThemeProvider';
-import { useFontsReady } from './src/components/theme/typography';
+import { useFontsReady } from './src/components/theme/useFontsReady';
 import { ErrorScreen } from './src/screens/ErrorScreen';
 import { Root } from './src/screens/Root';
 import { AppContext } from './src/services/appContext';

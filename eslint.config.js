@@ -34,13 +34,7 @@ const folder = (names, message) => ({ regex: `^\\.{1,2}/(.*/)?(${names})(/|$)`, 
 
 /** A later block replaces an earlier one's list, so each layer restates the shared rules through this. */
 function restrictImports(...patterns) {
-  const bySubpath = [
-    '@gluestack-ui/themed',
-    'lucide-react-native',
-    'lucide-react-native/icons',
-    '@expo-google-fonts/ibm-plex-sans',
-    'date-fns',
-  ];
+  const bySubpath = ['@gluestack-ui/themed', '@lucide/icons', '@expo-google-fonts/ibm-plex-sans', 'date-fns'];
   return {
     'no-restricted-imports': [
       'error',
@@ -121,7 +115,8 @@ module.exports = defineConfig([
           message: OFFLINE,
         },
         {
-          selector: ':matches(ImportExpression, CallExpression[callee.name="require"])',
+          selector:
+            ':matches(ImportExpression[source.value!="./managementStacks"], CallExpression[callee.name="require"])',
           message: 'Import statically, where the import rules can see it.',
         },
       ],

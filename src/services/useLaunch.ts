@@ -13,9 +13,5 @@ export function useLaunch(services: AppServices): AppModel | null {
     return watchBackground(app.services.clock, app.patient, app.newPatient);
   }, [app]);
 
-  useEffect(() => {
-    if (opened) void app.protocols.getState().loadAll();
-  }, [app, opened]);
-
   return opened ? app : null;
 }

@@ -1,8 +1,9 @@
 // On Android and the web the real picker lies unseen over the app's face, and a tap opens the platform's own list.
 // Calling its focus() instead would lean on React Native's legacy UIManager. iOS has its own file.
 import { Picker } from '@react-native-picker/picker';
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
+import { useLaunched } from '../layout/launch';
 import { useAfterPaint } from '../layout/useAfterPaint';
 import { makeStyles } from '../theme/theme';
 import { typeStyle } from '../theme/typography';
@@ -44,9 +45,9 @@ export function PickerControl<Value extends string>({
 }: PickerControlProps<Value>): ReactNode {
   const fieldStyles = useFieldStyles();
   const [focused, setFocused] = useState(false);
-  // The face need not wait for the picker's code to load, nor the first frame for hundreds of protocols.
-  const faceIsDrawn = useDeferredValue(true, false);
-  const mounted = useAfterPaint(true, picker.choices.length <= SHORT_LIST) && faceIsDrawn;
+  // A screen's first frame need not wait for hundreds of protocols.
+  const fits = useAfterPaint(true, picker.choices.length <= SHORT_LIST);
+  const mounted = useLaunched() && fits;
   return (
     <View style={[style, focused && fieldStyles.focused]}>
       {children}

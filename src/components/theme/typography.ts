@@ -1,10 +1,6 @@
-import { IBMPlexSans_400Regular } from '@expo-google-fonts/ibm-plex-sans/400Regular';
-import { IBMPlexSans_600SemiBold } from '@expo-google-fonts/ibm-plex-sans/600SemiBold';
-import { useFonts } from 'expo-font';
 import { Platform, type TextStyle } from 'react-native';
 import { BROWSER_TEXT_SCALE } from './browserTextScale';
-
-const FONT_FILES = { IBMPlexSans_400Regular, IBMPlexSans_600SemiBold };
+import type { FONT_FILES } from './fontFiles';
 
 const family = (name: keyof typeof FONT_FILES): string =>
   Platform.OS === 'web' ? `${name}, sans-serif` : name;
@@ -35,10 +31,4 @@ export function typeStyle(variant: Variant): TextStyle {
     fontSize: size * scale,
     lineHeight: line * scale,
   };
-}
-
-/** A browser redraws text when its font arrives. A phone must have the font first. */
-export function useFontsReady(): boolean {
-  const [loaded, error] = useFonts(FONT_FILES);
-  return Platform.OS === 'web' || loaded || error !== null;
 }

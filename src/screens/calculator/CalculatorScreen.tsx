@@ -6,6 +6,7 @@ import { Answer } from '../../components/dose/Answer';
 import { ConfirmBanner } from '../../components/dose/ConfirmBanner';
 import { EmptyReadout } from '../../components/dose/EmptyReadout';
 import { PatientForm } from '../../components/dose/PatientForm';
+import { OnceLaunched, useLaunched } from '../../components/layout/launch';
 import { Panes } from '../../components/layout/Panes';
 import { Screen } from '../../components/layout/Screen';
 import { useTheme } from '../../components/theme/theme';
@@ -41,6 +42,7 @@ const Body = memo(function Body({ mode, renderTable, renderDetail }: BodyProps):
   const parts = calculation && { calculation, actions, idPrefix: mode };
   const table = calculation && renderTable?.(calculation);
 
+  const launched = useLaunched();
   const { room, textScale } = useTheme();
   const beside = room === 'double';
   const isShort = useWindowDimensions().height / textScale < SHORT_WINDOW && !beside;
@@ -74,7 +76,7 @@ const Body = memo(function Body({ mode, renderTable, renderDetail }: BodyProps):
           <>
             <Answer {...parts} attention={Number(showAnswer)} />
             {!beside && table}
-            {renderDetail(parts.calculation)}
+            {launched && renderDetail(parts.calculation)}
           </>
         ) : (
           <EmptyReadout
@@ -107,7 +109,7 @@ export function CalculatorScreen({
       }
     >
       <Body {...body} />
-      {footer}
+      <OnceLaunched>{footer}</OnceLaunched>
     </Screen>
   );
 }

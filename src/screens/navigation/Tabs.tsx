@@ -1,12 +1,14 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer, useIsFocused } from '@react-navigation/native';
-import { useMemo, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { memo, Suspense, useMemo, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { TabBar } from '../../components/layout/TabBar';
 import { useTheme } from '../../components/theme/theme';
 import { capitalize } from '../../utils/format';
+import { AdjustStack, CalculateStack, ReferencesStack } from './dosingStacks';
+import { OptionsStack, ProtocolsStack } from './managementTabs';
 import type { TabRoutes } from './routes';
-import { AdjustStack, CalculateStack, OptionsStack, ProtocolsStack, ReferencesStack } from './stacks';
+import { NO_HEADER } from './Stack';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -22,7 +24,11 @@ function TabContent({ keep, children }: PropsWithChildren<{ keep: boolean }>): R
 
 /** Protocols alone is kept, for the sake of an open draft. */
 function tabLayout({ route, children }: PropsWithChildren<{ route: { name: string } }>): ReactElement {
-  return <TabContent keep={route.name === 'protocols'}>{children}</TabContent>;
+  return (
+    <TabContent keep={route.name === 'protocols'}>
+      <Suspense>{children}</Suspense>
+    </TabContent>
+  );
 }
 
 function renderTabBar({ state, descriptors, navigation }: BottomTabBarProps): ReactNode {
@@ -39,7 +45,7 @@ function renderTabBar({ state, descriptors, navigation }: BottomTabBarProps): Re
   return <TabBar tabs={tabs} />;
 }
 
-export function Tabs(): ReactNode {
+export const Tabs = memo(function Tabs(): ReactNode {
   const { scheme, colors } = useTheme();
   const theme = useMemo(
     () => ({
@@ -51,7 +57,7 @@ export function Tabs(): ReactNode {
   );
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
-      <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar} screenLayout={tabLayout}>
+      <Tab.Navigator screenOptions={NO_HEADER} tabBar={renderTabBar} screenLayout={tabLayout}>
         <Tab.Screen name="calculate" component={CalculateStack} />
         <Tab.Screen name="adjust" component={AdjustStack} />
         <Tab.Screen name="protocols" component={ProtocolsStack} />
@@ -60,4 +66,4 @@ export function Tabs(): ReactNode {
       </Tab.Navigator>
     </NavigationContainer>
   );
-}
+});

@@ -25,14 +25,15 @@ export function reviewCountOf(protocol: Protocol): number {
   return new Set(current.map((review) => review.reviewer.toLowerCase())).size;
 }
 
-export const sourceOf = memoize((protocol: Protocol): Source => {
-  const named: Named = {
-    protocolId: protocol.id,
-    protocolName: protocol.name,
-    citation: protocol.sourceCitation,
-    checkCode: checkCodeOf(protocol),
-  };
-  return protocol.publication
-    ? { ...named, kind: 'published', tag: protocol.publication.tag, reviewCount: reviewCountOf(protocol) }
-    : { ...named, kind: 'custom', adaptedFrom: protocol.copiedFromName, updatedAt: protocol.updatedAt };
-});
+export const sourceOf = memoize((protocol: Protocol): Source => ({
+  ...(protocol.publication
+    ? { kind: 'published', tag: protocol.publication.tag, reviewCount: reviewCountOf(protocol) }
+    : { kind: 'custom', adaptedFrom: protocol.copiedFromName, updatedAt: protocol.updatedAt }),
+  protocolId: protocol.id,
+  protocolName: protocol.name,
+  citation: protocol.sourceCitation,
+  // Hashed once it is shown, which a dose need not wait for.
+  get checkCode() {
+    return checkCodeOf(protocol);
+  },
+}));

@@ -35,6 +35,8 @@ export const user = {
     user.services = standInServices(entries, overrides);
     render(<App services={user.services} />);
     await wait();
+    // The first frame, and then the rest of the launch.
+    await wait(1);
   },
 
   tap: (id) => fire(find(id), 'press'),

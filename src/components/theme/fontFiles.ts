@@ -1,0 +1,4 @@
+import { IBMPlexSans_400Regular } from '@expo-google-fonts/ibm-plex-sans/400Regular';
+import { IBMPlexSans_600SemiBold } from '@expo-google-fonts/ibm-plex-sans/600SemiBold';
+
+export const FONT_FILES = { IBMPlexSans_400Regular, IBMPlexSans_600SemiBold };

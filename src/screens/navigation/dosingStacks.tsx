@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { AdjustScreen } from '../calculator/AdjustScreen';
+import { CalculateScreen } from '../calculator/CalculateScreen';
+import { ReferenceScreen } from '../references/ReferenceScreen';
+import { ReferencesScreen } from '../references/ReferencesScreen';
+import { NO_HEADER, Stack } from './Stack';
+
+const reference = <Stack.Screen name="Reference" getComponent={() => ReferenceScreen} />;
+
+export function CalculateStack(): ReactNode {
+  return (
+    <Stack.Navigator screenOptions={NO_HEADER}>
+      <Stack.Screen name="Calculate" component={CalculateScreen} />
+      {reference}
+    </Stack.Navigator>
+  );
+}
+
+export function AdjustStack(): ReactNode {
+  return (
+    <Stack.Navigator screenOptions={NO_HEADER}>
+      <Stack.Screen name="Adjust" component={AdjustScreen} />
+      {reference}
+    </Stack.Navigator>
+  );
+}
+
+export function ReferencesStack(): ReactNode {
+  return (
+    <Stack.Navigator screenOptions={NO_HEADER}>
+      <Stack.Screen name="References" component={ReferencesScreen} />
+      {reference}
+    </Stack.Navigator>
+  );
+}
