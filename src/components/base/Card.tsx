@@ -17,7 +17,6 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: radius.lg,
     borderWidth: 1,
     borderColor: colors.line,
-    overflow: 'hidden',
   },
   padded: { padding: space.lg, gap: space.md },
 }));

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space, type ColorName } from '../theme/tokens';
+import { radius, space, type ColorName } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { memoControl } from './memoControl';
 import { Text } from './Text';
@@ -49,6 +49,7 @@ const styles = StyleSheet.create({
     gap: space.md,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
+    borderRadius: radius.lg,
     outlineOffset: -3,
   },
   words: { flex: 1 },

@@ -79,9 +79,7 @@ export function DoseCard({ result, idPrefix }: { result: CalcResult; idPrefix: s
           )}
         </Inline>
         {stepsOf(result).map((step) => (
-          <View key={step.id} style={styles.step}>
-            <DoseStep step={step} testID={`${idPrefix}-${step.id}`} />
-          </View>
+          <DoseStep key={step.id} step={step} testID={`${idPrefix}-${step.id}`} />
         ))}
         <View accessible style={styles.foot}>
           {inputsInWords(result).map((line, index) => (
@@ -109,11 +107,5 @@ const useStyles = makeStyles((colors) => ({
     borderTopRightRadius: radius.lg,
   },
   head: { paddingHorizontal: space.lg, paddingTop: space.md },
-  step: {
-    marginHorizontal: space.lg,
-    paddingVertical: space.sm,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.readoutLine,
-  },
   foot: { paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.md },
 }));

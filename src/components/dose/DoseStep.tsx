@@ -1,19 +1,20 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { keepUnitsAttached } from '../../utils/format';
 import type { Step } from '../../utils/wording/result';
 import { Icon } from '../base/Icon';
 import { Text } from '../base/Text';
 import { Inline } from '../layout/Row';
-import { useTheme } from '../theme/theme';
+import { makeStyles, useTheme } from '../theme/theme';
 import { space } from '../theme/tokens';
 
 /** One step of a dose, drawn for the readout's dark ground. */
 export function DoseStep({ step, testID }: { step: Step; testID: string }): ReactNode {
+  const styles = useStyles();
   const wraps = useTheme().textScale > 1;
   if (step.kind === 'stop') {
     return (
-      <View accessible testID={testID} style={styles.stop}>
+      <View accessible testID={testID} style={[styles.step, styles.stop]}>
         <Icon name="stop" color="onReadoutAlarm" size={36} />
         <Text variant="title" color="onReadoutAlarm">
           {step.label}
@@ -32,7 +33,7 @@ export function DoseStep({ step, testID }: { step: Step; testID: string }): Reac
   );
   if (step.kind === 'line') {
     return (
-      <Inline spread accessible>
+      <Inline spread accessible style={styles.step}>
         {label}
         <Text strong color="onReadout" testID={testID}>
           {step.text}
@@ -42,7 +43,7 @@ export function DoseStep({ step, testID }: { step: Step; testID: string }): Reac
   }
   const color = isHold ? 'onReadoutAlarm' : 'onReadout';
   return (
-    <View accessible>
+    <View accessible style={styles.step}>
       {label}
       <Inline spread testID={testID}>
         <Text variant="figure" color={color}>
@@ -66,8 +67,14 @@ export function DoseStep({ step, testID }: { step: Step; testID: string }): Reac
   );
 }
 
-const styles = StyleSheet.create({
-  stop: { gap: space.sm, paddingVertical: space.sm },
+const useStyles = makeStyles((colors) => ({
+  step: {
+    marginHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.readoutLine,
+  },
+  stop: { gap: space.sm, paddingVertical: space.lg },
   // On phones a nested line height would apply to the whole line and clip the figure.
   unit: { lineHeight: undefined },
-});
+}));

@@ -2,18 +2,20 @@ import type { ReactNode } from 'react';
 import type { DraftText } from '../../utils/draft/draft';
 import { hasIssueIn } from '../../utils/draft/feedback';
 import { Fold } from '../base/Fold';
-import type { DraftProps } from './binding';
+import type { SectionProps } from './memoSection';
 
-interface Props extends DraftProps {
+type Field = DraftText & keyof SectionProps['draft'];
+
+interface Props extends SectionProps {
   title: string;
   /** The fields inside, each with how it reads in the summary once it is filled. */
-  fields: Partial<Record<DraftText, (text: string) => string>>;
+  fields: Partial<Record<Field, (text: string) => string>>;
   testID: string;
   children: ReactNode;
 }
 
 export function DraftFold({ draft, feedback, title, fields, testID, children }: Props): ReactNode {
-  const names = Object.keys(fields) as DraftText[];
+  const names = Object.keys(fields) as Field[];
   const filled = names
     .filter((name) => draft[name].trim() !== '')
     .map((name) => fields[name]?.(draft[name].trim()));

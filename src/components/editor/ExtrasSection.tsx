@@ -8,8 +8,9 @@ import { Select } from '../fields/Select';
 import { TextField } from '../fields/TextField';
 import { Row } from '../layout/Row';
 import { Section } from '../layout/Section';
-import { bindDraft, type DraftProps } from './binding';
+import { bindDraft } from './binding';
 import { DraftFold } from './DraftFold';
+import { memoSection, type SectionProps } from './memoSection';
 
 const WEIGHT_RULES = choicesOf<Draft['weightRule']>({
   none: 'Actual or lean, as the user chooses',
@@ -17,7 +18,7 @@ const WEIGHT_RULES = choicesOf<Draft['weightRule']>({
   adjusted: 'Adjusted above a threshold',
 });
 
-function SourceFold(props: DraftProps): ReactNode {
+function SourceFold(props: SectionProps): ReactNode {
   const { unit } = LABS[props.draft.labType];
   return (
     <DraftFold
@@ -51,7 +52,7 @@ function SourceFold(props: DraftProps): ReactNode {
   );
 }
 
-function ArithmeticFold(props: DraftProps): ReactNode {
+function ArithmeticFold(props: SectionProps): ReactNode {
   const { draft, edit } = props;
   return (
     <DraftFold
@@ -95,7 +96,7 @@ function ArithmeticFold(props: DraftProps): ReactNode {
   );
 }
 
-export function ExtrasSection(props: DraftProps): ReactNode {
+export const ExtrasSection = memoSection(function ExtrasSection(props: SectionProps): ReactNode {
   return (
     <Section title="If your sheet has them">
       <RowCard>
@@ -104,4 +105,4 @@ export function ExtrasSection(props: DraftProps): ReactNode {
       </RowCard>
     </Section>
   );
-}
+});

@@ -7,10 +7,11 @@ import { BOLUS_CHOICES, RATE_CHOICES } from '../fields/unitChoices';
 import { Row } from '../layout/Row';
 import { Section } from '../layout/Section';
 import { space } from '../theme/tokens';
-import { bindDraft, type DraftProps } from './binding';
+import { bindDraft } from './binding';
 import { DraftFold } from './DraftFold';
+import { memoSection, type SectionProps } from './memoSection';
 
-export function StartSection(props: DraftProps): ReactNode {
+export const StartSection = memoSection(function StartSection(props: SectionProps): ReactNode {
   const { draft, edit } = props;
   return (
     <Section title="Starting dose">
@@ -53,6 +54,6 @@ export function StartSection(props: DraftProps): ReactNode {
       </RowCard>
     </Section>
   );
-}
+});
 
 const styles = StyleSheet.create({ amounts: { padding: space.lg } });

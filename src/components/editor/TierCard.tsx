@@ -15,7 +15,7 @@ import { useReveal } from '../layout/reveal';
 import { Row } from '../layout/Row';
 import { zoneLook } from '../table/zoneLook';
 import { useTheme } from '../theme/theme';
-import { space } from '../theme/tokens';
+import { radius, space } from '../theme/tokens';
 import type { Edit } from './binding';
 import { TierFields } from './TierFields';
 import { TierSummary } from './TierSummary';
@@ -113,6 +113,19 @@ export const TierCard = memo(function TierCard({
 });
 
 const styles = StyleSheet.create({
-  edge: { position: 'absolute', left: 0, top: 0, bottom: 0, width: space.xs },
-  head: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md, outlineOffset: -3 },
+  edge: {
+    position: 'absolute',
+    left: 6,
+    top: space.md,
+    bottom: space.md,
+    width: space.xs,
+    borderRadius: radius.sm,
+  },
+  head: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderRadius: radius.lg,
+    outlineOffset: -3,
+  },
 });

@@ -7,8 +7,8 @@ import type { TextFieldProps } from '../fields/TextField';
 
 export type Edit = (change: (draft: Draft) => Draft) => void;
 
-export interface DraftProps {
-  draft: Draft;
+export interface DraftProps<Key extends keyof Draft = keyof Draft> {
+  draft: Pick<Draft, Key>;
   feedback: Feedback;
   edit: Edit;
 }
@@ -23,7 +23,10 @@ function kebab(field: string): string {
   return field.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`);
 }
 
-export function bindDraft({ draft, feedback, edit }: DraftProps, field: DraftText): TextFieldProps {
+export function bindDraft<Field extends DraftText>(
+  { draft, feedback, edit }: DraftProps<NoInfer<Field>>,
+  field: Field,
+): TextFieldProps {
   return {
     label: FIELD_LABELS[field],
     value: draft[field],

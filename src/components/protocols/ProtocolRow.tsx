@@ -8,7 +8,7 @@ import { IconButton } from '../base/Button';
 import { Card } from '../base/Card';
 import { Text } from '../base/Text';
 import { Touchable } from '../base/Touchable';
-import { space } from '../theme/tokens';
+import { radius, space } from '../theme/tokens';
 import { SwipeToDelete } from './SwipeToDelete';
 
 interface Props {
@@ -57,6 +57,7 @@ const styles = StyleSheet.create({
     gap: 2,
     paddingLeft: space.lg,
     paddingVertical: space.md,
+    borderRadius: radius.lg,
     outlineOffset: -3,
   },
 });

@@ -121,7 +121,7 @@ export const NomogramTable = memo(function NomogramTable({
   const { headings, rows } = useMemo(() => tableOf(protocol), [protocol]);
   const shares = headings.map(({ title }) => shareOf(title));
   return (
-    <Card flush testID={testID}>
+    <Card flush testID={testID} style={useStyles().table}>
       <Head headings={headings} />
       <View role="list" aria-label="Nomogram table">
         {rows.map((row) => (
@@ -133,6 +133,7 @@ export const NomogramTable = memo(function NomogramTable({
 });
 
 const useStyles = makeStyles((colors) => ({
+  table: { overflow: 'hidden' },
   head: {
     alignItems: 'flex-start',
     paddingLeft: space.md,
