@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { library, storageWith } from '../support/protocols';
 import { adjust } from '../support/steps';
+import { heapOf } from './support/heap';
 import { expect, test } from './support/test';
 import { APP_URL } from './support/user';
 import { walk } from './support/walk';
@@ -67,6 +68,18 @@ test('storage is the same before and after calculating, and nothing is logged', 
   await user.setInFront(false);
   expect(await everything()).toEqual(before);
   expect(logs).toEqual([]);
+});
+
+test('nothing holds on to an earlier patient’s weight', async ({ user, page }) => {
+  const weightsInHeap = async () => (await heapOf(page)).strings.filter((text) => /^\d+\.73$/.test(text));
+  await user.open();
+  for (const weight of ['61.73', '72.73', '83.73']) {
+    for (const id of ['new-patient', 'tab-calculate']) await user.tap(id);
+    await user.type('calculate-weight', weight);
+    await user.tap('adjust-from-dose');
+    await adjust(user, { lab: '40' });
+  }
+  expect(await weightsInHeap()).toEqual(['83.73']);
 });
 
 for (const [away, weight] of [
