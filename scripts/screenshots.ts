@@ -19,9 +19,10 @@ const SIZES = {
 async function shoot(page: Page, path: string, viewport: { width: number; height: number }): Promise<void> {
   const scroller = page.getByTestId('screen-scroll').filter({ visible: true });
   await page.waitForTimeout(250);
-  const [hidden = 0] = await scroller.evaluateAll((nodes) =>
+  const overflows = await scroller.evaluateAll((nodes) =>
     nodes.map((node) => ((node.scrollTop = 0), node.scrollHeight - node.clientHeight)),
   );
+  const hidden = Math.max(0, ...overflows);
   await page.screenshot({ path: `${path}.png` });
   if (hidden === 0 || (await page.getByRole('dialog').count()) > 0) return;
   await page.setViewportSize({ ...viewport, height: viewport.height + hidden });

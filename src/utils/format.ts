@@ -61,5 +61,5 @@ export function capitalize(text: string): string {
 
 /** Keeps a figure and its unit on one line where running text wraps. */
 export function keepUnitsAttached(text: string): string {
-  return text.replace(/(\d) (?=(?:units|mL|min|h|s|kg)\b)/g, '$1\u00a0');
+  return text.replace(/(\d(?= (?:(?:units|mL|min|h|hours|s|kg|lb|cm)\b|in\)))|\(max) /g, '$1\u00a0');
 }

@@ -23,12 +23,17 @@ export function ConfirmDialog({
   onCancel,
 }: Props): ReactNode {
   return (
-    <Overlay title={title} onDismiss={onCancel}>
+    <Overlay
+      title={title}
+      onDismiss={onCancel}
+      actions={
+        <Row basis={125}>
+          <Button label={cancelLabel} look="outlined" onPress={onCancel} testID="dialog-cancel" />
+          <Button label={confirmLabel} look="danger" onPress={onConfirm} testID="dialog-confirm" />
+        </Row>
+      }
+    >
       <Text color="muted">{text}</Text>
-      <Row basis={125}>
-        <Button label={cancelLabel} look="outlined" onPress={onCancel} testID="dialog-cancel" />
-        <Button label={confirmLabel} look="danger" onPress={onConfirm} testID="dialog-confirm" />
-      </Row>
     </Overlay>
   );
 }

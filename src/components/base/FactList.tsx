@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { keepUnitsAttached } from '../../utils/format';
 import type { Fact } from '../../utils/wording/protocol';
 import { useTheme } from '../theme/theme';
 import { space } from '../theme/tokens';
@@ -16,7 +17,7 @@ export function FactList({ facts, dense }: { facts: Fact[]; dense?: boolean }): 
             {label}
           </Text>
           <Text variant="small" strong={label !== 'Note'}>
-            {value}
+            {keepUnitsAttached(value)}
           </Text>
         </View>
       ))}
@@ -26,5 +27,5 @@ export function FactList({ facts, dense }: { facts: Fact[]; dense?: boolean }): 
 
 const styles = StyleSheet.create({
   list: { gap: space.sm },
-  row: { flexDirection: 'row', gap: space.xs },
+  row: { flexDirection: 'row', gap: space.sm },
 });

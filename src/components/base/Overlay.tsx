@@ -1,9 +1,10 @@
 // The only importer of react-native-modal, which leans on an API that later React Native versions drop.
 import type { ReactNode } from 'react';
-import { Platform, ScrollView } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { makeStyles } from '../theme/theme';
+import { KEYBOARD_STOP } from '../layout/ScreenFrame';
+import { makeStyles, useTheme } from '../theme/theme';
 import { radius, space } from '../theme/tokens';
 import { Heading } from './Text';
 
@@ -12,11 +13,14 @@ interface Props {
   /** A sheet rises from the bottom edge. A dialog sits in the middle. */
   sheet?: boolean;
   onDismiss: () => void;
+  /** Stay in view while the rest scrolls. */
+  actions: ReactNode;
   children: ReactNode;
 }
 
-export function Overlay({ title, sheet, onDismiss, children }: Props): ReactNode {
+export function Overlay({ title, sheet, onDismiss, actions, children }: Props): ReactNode {
   const styles = useStyles();
+  const { room } = useTheme();
   const insets = useSafeAreaInsets();
   return (
     <Modal
@@ -35,15 +39,23 @@ export function Overlay({ title, sheet, onDismiss, children }: Props): ReactNode
           : [styles.middle, { marginTop: insets.top + space.lg, marginBottom: insets.bottom + space.lg }]
       }
     >
-      <ScrollView
-        bounces={false}
-        keyboardShouldPersistTaps="handled"
-        style={[styles.panel, sheet ? styles.sheet : styles.dialog]}
-        contentContainerStyle={[styles.content, sheet && { paddingBottom: insets.bottom + space.lg }]}
+      <View
+        style={[
+          styles.panel,
+          sheet ? [styles.sheet, { paddingBottom: insets.bottom + space.lg }] : styles.dialog,
+        ]}
       >
-        <Heading>{title}</Heading>
-        {children}
-      </ScrollView>
+        <ScrollView
+          bounces={false}
+          tabIndex={room === 'tight' ? KEYBOARD_STOP : undefined}
+          style={styles.words}
+          contentContainerStyle={styles.content}
+        >
+          <Heading>{title}</Heading>
+          {children}
+        </ScrollView>
+        {actions}
+      </View>
     </Modal>
   );
 }
@@ -52,13 +64,16 @@ const useStyles = makeStyles((colors) => ({
   middle: { marginHorizontal: space.lg, alignItems: 'center' },
   bottom: { margin: 0, justifyContent: 'flex-end', alignItems: 'center' },
   panel: {
-    flexGrow: 0,
+    flexShrink: 1,
     width: '100%',
+    padding: space.xl,
+    gap: space.lg,
     backgroundColor: colors.surface,
     borderWidth: 1,
     borderColor: colors.line,
   },
   dialog: { maxWidth: 420, borderRadius: radius.lg },
   sheet: { maxWidth: 600, borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
-  content: { padding: space.xl, gap: space.lg },
+  words: { flexGrow: 0 },
+  content: { gap: space.sm },
 }));

@@ -33,7 +33,10 @@ export function Heading({ level = 2, ...rest }: Props & { level?: number }): Rea
 
 const useStyles = makeStyles<Record<string, TextStyle>>((colors) => ({
   ...Object.fromEntries(
-    (Object.keys(TYPE) as Variant[]).map((variant) => [variant, { ...typeStyle(variant), flexShrink: 1 }]),
+    (Object.keys(TYPE) as Variant[]).map((variant) => [
+      variant,
+      { ...typeStyle(variant), flexShrink: 1, minWidth: 0 },
+    ]),
   ),
   ...Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
   strong: { fontFamily: FONTS.strong },

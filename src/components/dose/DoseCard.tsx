@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { labInWords } from '../../utils/dosing/readLab';
 import type { Adjustment, CalcResult, StopOrder } from '../../utils/dosing/result';
-import { formatCount } from '../../utils/format';
+import { keepUnitsAttached } from '../../utils/format';
 import { noticeText, SEVERITY, type Severity } from '../../utils/wording/notices';
 import { inputsInWords, stepsOf } from '../../utils/wording/result';
 import { sourceTag } from '../../utils/wording/source';
@@ -48,6 +48,7 @@ function LabBand({ result }: { result: Adjustment | StopOrder }): ReactNode {
 /** The readout. It takes a whole result, so it cannot draw a dose without naming the source. */
 export function DoseCard({ result, idPrefix }: { result: CalcResult; idPrefix: string }): ReactNode {
   const styles = useStyles();
+  const { narrow } = useTheme();
   const notices = (severity: Severity): ReactNode =>
     result.notices
       .filter((notice) => SEVERITY[notice.kind] === severity)
@@ -60,9 +61,7 @@ export function DoseCard({ result, idPrefix }: { result: CalcResult; idPrefix: s
         />
       ));
   // These may fall below the fold, so the readout points to them.
-  const toRead = result.notices.filter(({ kind }) =>
-    ['instruction', 'caution'].includes(SEVERITY[kind]),
-  ).length;
+  const mustRead = result.notices.some(({ kind }) => ['instruction', 'caution'].includes(SEVERITY[kind]));
   return (
     <View testID={`${idPrefix}-result`} style={styles.result}>
       {notices('danger')}
@@ -72,9 +71,9 @@ export function DoseCard({ result, idPrefix }: { result: CalcResult; idPrefix: s
           <Text variant="caption" color="onReadoutMuted" testID={`${idPrefix}-source-name`}>
             {`${result.source.protocolName} · ${sourceTag(result.source)}`}
           </Text>
-          {toRead > 0 && (
+          {mustRead && (
             <Text variant="caption" strong color="onReadoutCaution">
-              {`Read ${formatCount(toRead, 'note')} below`}
+              Read the notes below
             </Text>
           )}
         </Inline>
@@ -84,7 +83,7 @@ export function DoseCard({ result, idPrefix }: { result: CalcResult; idPrefix: s
         <View accessible style={styles.foot}>
           {inputsInWords(result).map((line, index) => (
             <Text key={index} variant="small" color="onReadout">
-              {line}
+              {narrow ? keepUnitsAttached(line) : line}
             </Text>
           ))}
         </View>

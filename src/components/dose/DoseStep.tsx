@@ -11,7 +11,7 @@ import { space } from '../theme/tokens';
 /** One step of a dose, drawn for the readout's dark ground. */
 export function DoseStep({ step, testID }: { step: Step; testID: string }): ReactNode {
   const styles = useStyles();
-  const wraps = useTheme().textScale > 1;
+  const { narrow } = useTheme();
   if (step.kind === 'stop') {
     return (
       <View accessible testID={testID} style={[styles.step, styles.stop]}>
@@ -60,7 +60,7 @@ export function DoseStep({ step, testID }: { step: Step; testID: string }): Reac
       </Inline>
       {step.details.map((detail, index) => (
         <Text key={index} variant="small" color="onReadout">
-          {wraps ? keepUnitsAttached(detail) : detail}
+          {narrow ? keepUnitsAttached(detail) : detail}
         </Text>
       ))}
     </View>

@@ -1,11 +1,14 @@
 import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
 import type { Source } from '../../utils/protocol/source';
 import { reviewStatus, sourceLines, sourceTag } from '../../utils/wording/source';
 import { Button } from '../base/Button';
 import { Card } from '../base/Card';
+import { CheckCode } from '../base/CheckCode';
 import { Tag } from '../base/Tag';
 import { Text } from '../base/Text';
 import { Inline } from '../layout/Row';
+import { useTheme } from '../theme/theme';
 
 interface Props {
   source: Source;
@@ -14,6 +17,7 @@ interface Props {
 }
 
 export const SourceCard = memo(function SourceCard({ source, onViewTable, testID }: Props): ReactNode {
+  const { textScale } = useTheme();
   return (
     <Card testID={testID}>
       <Text strong>
@@ -27,13 +31,10 @@ export const SourceCard = memo(function SourceCard({ source, onViewTable, testID
       <Text variant="small" color="muted" selectable>
         {sourceLines(source).join('\n')}
       </Text>
-      <Inline spread>
-        <Text variant="small" color="muted">
-          Check code{' '}
-          <Text variant="small" strong testID="check-code">
-            {source.checkCode}
-          </Text>
-        </Text>
+      <Inline>
+        <View style={{ flexGrow: 1, flexBasis: 100 * textScale }}>
+          <CheckCode variant="small" code={source.checkCode} testID="check-code" />
+        </View>
         {onViewTable && (
           <Button
             label="View table"

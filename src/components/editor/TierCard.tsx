@@ -54,13 +54,13 @@ export const TierCard = memo(function TierCard({
     );
   return (
     <View ref={feedback.target ? undefined : head} collapsable={false} testID="tier-card">
-      <View style={[styles.edge, { backgroundColor: colors[zoneLook(zone).fill] }]} />
       <Touchable
         aria-expanded={open}
         testID="tier-summary"
         onPress={() => onOpen(open ? null : tier.id)}
         style={styles.head}
       >
+        <View style={[styles.edge, { backgroundColor: colors[zoneLook(zone).fill] }]} />
         <TierSummary draft={tier} issues={open ? [] : feedback.issues} />
         <Icon name={open ? 'collapse' : 'expand'} />
       </Touchable>
@@ -113,16 +113,9 @@ export const TierCard = memo(function TierCard({
 });
 
 const styles = StyleSheet.create({
-  edge: {
-    position: 'absolute',
-    left: 6,
-    top: space.md,
-    bottom: space.md,
-    width: space.xs,
-    borderRadius: radius.sm,
-  },
+  edge: { alignSelf: 'stretch', width: space.xs, borderRadius: radius.sm },
   head: {
-    gap: space.sm,
+    gap: space.md,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
     borderRadius: radius.lg,

@@ -33,7 +33,17 @@ export function PickerControl<Value extends string>({
     <>
       <Touchable aria-label={`${label}, ${chosenLabel({ value, choices })}`} onPress={open} {...face} />
       {wheel !== null && (
-        <Overlay sheet title={label} onDismiss={close}>
+        <Overlay
+          sheet
+          title={label}
+          onDismiss={close}
+          actions={
+            <Row>
+              <Button label="Cancel" look="outlined" onPress={close} />
+              <Button label="Done" look="primary" onPress={done} testID="picker-done" />
+            </Row>
+          }
+        >
           <Picker<Value | ''>
             testID={`${face.testID}-picker`}
             selectedValue={wheel}
@@ -43,10 +53,6 @@ export function PickerControl<Value extends string>({
           >
             {pickerItems(choices, value !== null)}
           </Picker>
-          <Row>
-            <Button label="Cancel" look="outlined" onPress={close} />
-            <Button label="Done" look="primary" onPress={done} testID="picker-done" />
-          </Row>
         </Overlay>
       )}
     </>

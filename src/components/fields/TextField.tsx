@@ -20,6 +20,7 @@ export interface InputParts {
   Entry: ComponentType<TextInputProps & { ref?: Ref<TextInput> }>;
 }
 
+const LINES_HEIGHT = 112;
 const PLAIN_INPUT: InputParts = { Box: View, Entry: TextInput };
 
 export interface Focusable {
@@ -63,7 +64,7 @@ export const TextField = memoControl(function TextField({
   multiline,
   ...frame
 }: TextFieldProps): ReactNode {
-  const { colors, scheme } = useTheme();
+  const { colors, scheme, textScale } = useTheme();
   const fieldStyles = useFieldStyles();
   const styles = useStyles();
   const input = useRef<TextInput>(null);
@@ -123,13 +124,13 @@ export const TextField = memoControl(function TextField({
             styles.entry,
             words ? styles.words : styles.figure,
             value === '' && styles.empty,
-            multiline && styles.lines,
+            multiline && [styles.lines, { height: LINES_HEIGHT * textScale }],
             sign !== undefined && styles.afterSign,
           ]}
         />
         {typeof unit === 'string' ? (
           <Text
-            variant="small"
+            variant="suffix"
             color="muted"
             style={styles.unit}
             aria-hidden
@@ -163,6 +164,6 @@ const useStyles = makeStyles((colors) => ({
   words: { ...typeStyle('body'), lineHeight: undefined, paddingRight: space.md },
   afterSign: { paddingLeft: space.sm, paddingRight: 0 },
   empty: { fontFamily: FONTS.regular },
-  lines: { height: 116, paddingVertical: space.md, textAlignVertical: 'top' },
+  lines: { paddingVertical: space.md, textAlignVertical: 'top' },
   unit: { flexShrink: 0, paddingRight: space.md },
 }));

@@ -32,6 +32,8 @@ export interface FrameProps {
 /** A browser's keyboard can scroll only what it can focus. */
 export const KEYBOARD_STOP = Platform.OS === 'web' ? 0 : undefined;
 
+export const WIDE_COLUMN = 1040;
+
 export function columnStyle(wide: boolean | undefined): StyleProp<ViewStyle> {
   return [styles.column, wide && styles.wide];
 }
@@ -89,10 +91,10 @@ export function ScreenFrame({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { width: '100%', maxWidth: 680, alignSelf: 'center', paddingHorizontal: space.lg },
-  wide: { maxWidth: 1040 },
+  wide: { maxWidth: WIDE_COLUMN },
   header: { minHeight: 56, paddingVertical: space.xs, alignContent: 'center' },
   lead: { flexDirection: 'row', alignItems: 'center', flexShrink: 1 },
   leadWithBack: { marginLeft: -space.md },
   // With large text a long message would leave no room for the screen under it.
-  message: { flexGrow: 0, flexShrink: 0, maxHeight: '35%', marginBottom: space.sm },
+  message: { flexGrow: 0, flexShrink: 0, maxHeight: '35%', marginTop: space.xs, marginBottom: space.sm },
 });

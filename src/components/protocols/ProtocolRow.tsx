@@ -6,8 +6,10 @@ import type { Protocol } from '../../utils/protocol/schema';
 import { targetInWords } from '../../utils/wording/protocol';
 import { IconButton } from '../base/Button';
 import { Card } from '../base/Card';
+import { CheckCode } from '../base/CheckCode';
 import { Text } from '../base/Text';
 import { Touchable } from '../base/Touchable';
+import { Inline } from '../layout/Row';
 import { radius, space } from '../theme/tokens';
 import { SwipeToDelete } from './SwipeToDelete';
 
@@ -30,12 +32,10 @@ export const ProtocolRow = memo(function ProtocolRow({ protocol, onOpen, onDelet
         >
           <Text strong>{protocol.name}</Text>
           <Text variant="small">{targetInWords(protocol)}</Text>
-          <Text variant="caption" color="muted">
-            {`Edited ${formatDate(protocol.updatedAt)} · Check code `}
-            <Text variant="caption" strong>
-              {checkCodeOf(protocol)}
-            </Text>
-          </Text>
+          <Inline>
+            <Text variant="caption" color="muted">{`Edited ${formatDate(protocol.updatedAt)}`}</Text>
+            <CheckCode variant="caption" code={checkCodeOf(protocol)} />
+          </Inline>
         </Touchable>
         <IconButton
           icon="delete"

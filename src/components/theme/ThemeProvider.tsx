@@ -8,6 +8,7 @@ import { PALETTES, radius, space } from './tokens';
 const gluestackConfig = createConfig({ aliases: {}, tokens: { space, radii: radius } });
 
 const TABLE_WIDTH = 300;
+const DOSE_LINE_WIDTH = 380;
 const TWO_PANE_WIDTH = 760;
 
 export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
@@ -16,9 +17,10 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
   const textScale = Math.min(2, Math.max(1, fontScale * BROWSER_TEXT_SCALE));
   const usable = width / textScale;
   const room = usable < TABLE_WIDTH ? 'tight' : usable < TWO_PANE_WIDTH ? 'single' : 'double';
+  const narrow = usable < DOSE_LINE_WIDTH;
   const theme = useMemo(
-    (): Theme => ({ scheme, colors: PALETTES[scheme], textScale, room }),
-    [scheme, textScale, room],
+    (): Theme => ({ scheme, colors: PALETTES[scheme], textScale, room, narrow }),
+    [scheme, textScale, room, narrow],
   );
   return (
     <StyledProvider config={gluestackConfig} colorMode={scheme}>

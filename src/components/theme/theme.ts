@@ -9,6 +9,8 @@ export interface Theme {
   textScale: number;
   /** What fits across the window at this text size: less than a table, one pane, or two. */
   room: 'tight' | 'single' | 'double';
+  /** Whether the lines of a dose may wrap. */
+  narrow: boolean;
 }
 
 export const ThemeContext = createContext<Theme>({
@@ -16,6 +18,7 @@ export const ThemeContext = createContext<Theme>({
   colors: PALETTES.light,
   textScale: 1,
   room: 'single',
+  narrow: false,
 });
 
 export function useTheme(): Theme {

@@ -65,7 +65,7 @@ export function AdjustScreen({ navigation }: ScreenProps<'Adjust'>): ReactNode {
       key={round}
       title="Adjust"
       mode="adjust"
-      renderTable={renderTable}
+      renderProtocol={renderTable}
       renderDetail={renderDetail}
     />
   );

@@ -5,6 +5,7 @@ import { ProtocolBrief } from '../../components/dose/ProtocolBrief';
 import { SourceCard } from '../../components/dose/SourceCard';
 import { Working } from '../../components/dose/Working';
 import { Afterwards } from '../../components/layout/Afterwards';
+import { useTheme } from '../../components/theme/theme';
 import { useApp } from '../../services/appContext';
 import type { Calculation } from '../../utils/dosing/calculation';
 import type { Rate } from '../../utils/dosing/result';
@@ -22,11 +23,14 @@ export function CalculateScreen({ navigation }: ScreenProps<'Calculate'>): React
     navigation.navigate('adjust');
   };
 
+  const hasOwnPane = useTheme().room === 'double';
+  const renderBrief = ({ result, request }: Calculation): ReactNode =>
+    (hasOwnPane || !result) && <ProtocolBrief protocol={request.protocol} />;
+
   const renderDetail = ({ result, request: { protocol } }: Calculation): ReactNode => {
     const rate = result?.kind === 'start' && protocol.tiers.length > 0 && result.rate;
     return (
       <>
-        {!result && <ProtocolBrief protocol={protocol} />}
         {rate && (
           <Button
             label="Adjust from this dose"
@@ -54,6 +58,7 @@ export function CalculateScreen({ navigation }: ScreenProps<'Calculate'>): React
     <CalculatorScreen
       title="Starting dose"
       mode="calculate"
+      renderProtocol={renderBrief}
       renderDetail={renderDetail}
       footer={<Advert />}
     />

@@ -21,7 +21,7 @@ import { useCalculation } from './useCalculation';
 interface BodyProps {
   mode: Mode;
   /** Under the dose on a phone, and under the inputs where there are two panes. */
-  renderTable?: (calculation: Calculation) => ReactNode;
+  renderProtocol: (calculation: Calculation) => ReactNode;
   /** What comes last. */
   renderDetail: (calculation: Calculation) => ReactNode;
 }
@@ -29,7 +29,7 @@ interface BodyProps {
 /** In a window with fewer points than this, at the user's text size, the form leaves the dose out of sight. */
 const SHORT_WINDOW = 720;
 
-const Body = memo(function Body({ mode, renderTable, renderDetail }: BodyProps): ReactNode {
+const Body = memo(function Body({ mode, renderProtocol, renderDetail }: BodyProps): ReactNode {
   const { patient, protocols } = useApp();
   const { protocolId, input, actions } = useStore(patient);
   const chosen = useProtocol(protocolId);
@@ -40,9 +40,9 @@ const Body = memo(function Body({ mode, renderTable, renderDetail }: BodyProps):
     [actions, protocols],
   );
   const parts = calculation && { calculation, actions, idPrefix: mode };
-  const table = calculation && renderTable?.(calculation);
-
   const launched = useLaunched();
+  const protocolView = launched && calculation && renderProtocol(calculation);
+
   const { room, textScale } = useTheme();
   const beside = room === 'double';
   const isShort = useWindowDimensions().height / textScale < SHORT_WINDOW && !beside;
@@ -68,14 +68,14 @@ const Body = memo(function Body({ mode, renderTable, renderDetail }: BodyProps):
             />
           )}
           <ConfirmBanner />
-          {beside && table}
+          {beside && protocolView}
         </>
       }
       second={
         parts ? (
           <>
             <Answer {...parts} attention={Number(showAnswer)} />
-            {!beside && table}
+            {!beside && protocolView}
             {launched && renderDetail(parts.calculation)}
           </>
         ) : (

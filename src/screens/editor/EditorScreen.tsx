@@ -6,8 +6,7 @@ import { ExtrasSection } from '../../components/editor/ExtrasSection';
 import { PreviewSection } from '../../components/editor/PreviewSection';
 import { StartSection } from '../../components/editor/StartSection';
 import { TiersSection } from '../../components/editor/TiersSection';
-import { Panes } from '../../components/layout/Panes';
-import { Screen } from '../../components/layout/Screen';
+import { SplitScreen } from '../../components/layout/SplitScreen';
 import { useApp, useProtocol } from '../../services/appContext';
 import { copyDraftOf, draftOf } from '../../utils/draft/draft';
 import { feedbackFor } from '../../utils/draft/feedback';
@@ -55,49 +54,42 @@ export function EditorScreen(props: ScreenProps<'Editor'>): ReactNode {
   const text = refusal ?? problem;
   const form = { draft, edit, feedback: feedbackFor(feedback, null) };
   return (
-    <Screen
-      wide
+    <SplitScreen
       title={stored ? 'Edit protocol' : 'New protocol'}
       onBack={navigation.goBack}
       action={<Button label="Save" look="primary" compact onPress={() => void save()} testID="editor-save" />}
       message={text === null ? null : { tint: 'red', text }}
+      aside={
+        <>
+          <PreviewSection preview={protocol} />
+          <TrialRun
+            key={draft.labType}
+            protocol={issues.length === 0 ? protocol : null}
+            onShowIssues={editing.showIssues}
+          />
+        </>
+      }
     >
-      <Panes
-        first={
-          <>
-            {stored && (
-              <SavedProtocolTools
-                protocol={stored}
-                edited={edited}
-                onProblem={setProblem}
-                onDuplicate={() => navigation.replace('Editor', { id: services.newId(), copyOf: id })}
-                onDeleted={() => guard.leave(DELETED)}
-              />
-            )}
-            <BasicsSection {...form} />
-            <StartSection {...form} />
-            <TiersSection
-              {...form}
-              feedback={feedback}
-              preview={protocol}
-              openTierId={editing.openTierId}
-              onOpenTier={editing.openTier}
-              newTierId={services.newId}
-            />
-            <ExtrasSection {...form} />
-          </>
-        }
-        second={
-          <>
-            <PreviewSection preview={protocol} />
-            <TrialRun
-              key={draft.labType}
-              protocol={issues.length === 0 ? protocol : null}
-              onShowIssues={editing.showIssues}
-            />
-          </>
-        }
+      {stored && (
+        <SavedProtocolTools
+          protocol={stored}
+          edited={edited}
+          onProblem={setProblem}
+          onDuplicate={() => navigation.replace('Editor', { id: services.newId(), copyOf: id })}
+          onDeleted={() => guard.leave(DELETED)}
+        />
+      )}
+      <BasicsSection {...form} />
+      <StartSection {...form} />
+      <TiersSection
+        {...form}
+        feedback={feedback}
+        preview={protocol}
+        openTierId={editing.openTierId}
+        onOpenTier={editing.openTier}
+        newTierId={services.newId}
       />
+      <ExtrasSection {...form} />
       {guard.asking && (
         <ConfirmDialog
           title="Discard your edits?"
@@ -108,6 +100,6 @@ export function EditorScreen(props: ScreenProps<'Editor'>): ReactNode {
           onCancel={guard.stay}
         />
       )}
-    </Screen>
+    </SplitScreen>
   );
 }

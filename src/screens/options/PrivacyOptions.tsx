@@ -68,9 +68,12 @@ export function PrivacyOptions({ onOpenPrivacyPage, onProblem }: Props): ReactNo
         />
       </RowCard>
       {dialog === 'noConsentNeeded' && (
-        <Overlay title="Nothing to set" onDismiss={close}>
+        <Overlay
+          title="Nothing to set"
+          onDismiss={close}
+          actions={<Button label="Close" onPress={close} testID="dialog-cancel" />}
+        >
           <Text color="muted">No consent is needed here: no data about you is used for advertising.</Text>
-          <Button label="Close" onPress={close} testID="dialog-cancel" />
         </Overlay>
       )}
       {dialog === 'erase' && (

@@ -4,6 +4,7 @@ import { ListRow } from '../../components/base/ListRow';
 import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
 import { BUILT_INS } from '../../services/builtIns';
+import { keepUnitsAttached } from '../../utils/format';
 import { LABS } from '../../utils/labs';
 import type { Protocol } from '../../utils/protocol/schema';
 import { startInWords, targetInWords } from '../../utils/wording/protocol';
@@ -46,7 +47,7 @@ export function ReferencesScreen({ navigation }: ScreenProps<'References'>): Rea
             row(
               protocol,
               protocol.indication,
-              startInWords(protocol),
+              keepUnitsAttached(startInWords(protocol)),
               hasTiers(protocol) ? 'start-of' : undefined,
             ),
           )}

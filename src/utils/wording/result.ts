@@ -116,17 +116,18 @@ export function stepsOf(result: CalcResult): Step[] {
   return [{ kind: 'stop', id: 'stop', label: STOP_AND_CALL, text: 'The prescriber decides what follows' }];
 }
 
-function bodyInWords({ actualKg, dosingWeightKg, basis, stature }: Body): string {
-  if (basis === 'unused') return `${formatWeight(actualKg)}, not used for this dose`;
+function bodyInWords({ actualKg, dosingWeightKg, basis, stature }: Body): string[] {
+  // Pounds come from the unrounded weight, so that 176 lb is repeated as 176 lb.
+  const actual = formatWeight(actualKg);
+  if (basis === 'unused') return [`${actual}, not used for this dose`];
   const height =
     stature &&
     `${formatRounded(stature.heightCm, 0.1)} cm (${formatRounded(stature.heightCm.div(CM_PER.in), 0.1)} in)`;
-  // Pounds come from the unrounded weight, so that 176 lb is repeated as 176 lb.
-  const weight =
-    basis === 'actual'
-      ? `${formatWeight(actualKg)}, actual`
-      : `${formatWeight(dosingWeightKg)}, ${basis}, from ${formatWeight(actualKg)}`;
-  return present([`Dosing weight ${weight}`, height, stature?.sex]).join(', ');
+  return present([
+    `Dosing weight ${basis === 'actual' ? actual : formatWeight(dosingWeightKg)}, ${basis}`,
+    basis !== 'actual' && `Actual weight ${actual}`,
+    stature && `Height ${height}, ${stature.sex}`,
+  ]);
 }
 
 export function hasClockTimes(result: CalcResult): boolean {
@@ -142,7 +143,7 @@ export function inputsInWords(result: CalcResult): string[] {
   // An adjustment's steps already state a rate that was typed in units/h.
   const rateIsStated = result.kind === 'adjust' && result.currentRate.typedUnit === 'units/h';
   return present([
-    result.body && bodyInWords(result.body),
+    ...(result.body ? bodyInWords(result.body) : []),
     rate && !rateIsStated && `Current rate ${formatAmount(rate.typed, rate.typedUnit)}`,
     hasClockTimes(result) && `Times count from ${formatClock(result.countedFrom)}`,
   ]);

@@ -19,9 +19,11 @@ async function calculator(user, at) {
   await user.tap('calculate-sex-male');
   await user.tap('calculate-show-working');
   await at('calculate-lean-working', 'calculate-result');
-  await user.tap('new-patient');
+  await user.pick('calculate-protocol', 'start-acs');
 
   await user.tap('tab-adjust');
+  await at('adjust-start-only', 'no-dose');
+  await user.tap('new-patient');
   await at('adjust-empty', 'no-dose');
   await adjust(user, { weight: '80', rate: '1440', lab: '40' });
   await at('adjust-low', 'adjust-bolus');
@@ -63,6 +65,9 @@ async function editor(user, at) {
   await user.tap('paste-use');
   await user.find('tier-summary').nth(1).click();
   await at('editor-tier-flagged', 'tier-keep-as-note');
+  await user.tap('tier-remove');
+  await at('editor-remove-tier', 'dialog-confirm');
+  await user.tap('dialog-cancel');
   await user.tap('back');
   await at('editor-discard', 'dialog-confirm');
   await user.tap('dialog-confirm');
@@ -122,8 +127,14 @@ async function options(user, at) {
     await at(dialog, 'dialog-cancel');
     await user.tap('dialog-cancel');
   }
+  await user.tap('options-units-British');
+  await user.pick('options-concentration', '100');
   await user.tap('options-privacy');
   await at('privacy', 'back');
+  await user.tap('tab-calculate');
+  await user.pick('calculate-protocol', 'aptt-weight');
+  await user.type('calculate-weight', '350');
+  await at('calculate-heavy-in-pounds', 'calculate-result');
 }
 
 /** Breaks, for one render, a built-in that the calculator needs. */

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../theme/tokens';
+import { Text } from './Text';
+
+/** The code wraps as a whole, since it is compared character by character. */
+export function CheckCode({
+  code,
+  variant,
+  testID,
+}: {
+  code: string;
+  testID?: string;
+  variant: 'small' | 'caption';
+}): ReactNode {
+  return (
+    <View style={styles.line}>
+      <Text variant={variant} color="muted">
+        Check code
+      </Text>
+      <Text variant={variant} strong testID={testID}>
+        {code}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: space.xs },
+});
