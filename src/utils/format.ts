@@ -58,8 +58,3 @@ export function formatList(items: readonly string[]): string {
 export function capitalize(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
-
-/** Keeps a figure and its unit on one line where running text wraps. */
-export function keepUnitsAttached(text: string): string {
-  return text.replace(/(\d(?= (?:(?:units|mL|min|h|hours|s|kg|lb|cm)\b|in\)))|\(max) /g, '$1\u00a0');
-}

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '../theme/tokens';
 import { Text } from './Text';
 
 /** The code wraps as a whole, since it is compared character by character. */
@@ -16,7 +15,7 @@ export function CheckCode({
   return (
     <View style={styles.line}>
       <Text variant={variant} color="muted">
-        Check code
+        {'Check code '}
       </Text>
       <Text variant={variant} strong testID={testID}>
         {code}
@@ -26,5 +25,5 @@ export function CheckCode({
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: space.xs },
+  line: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1 },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { makeStyles } from '../theme/theme';
+import { makeStyles, useTheme } from '../theme/theme';
 import { radius, space } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Heading, Text } from './Text';
@@ -15,7 +15,7 @@ interface Props {
 export function EmptyState({ icon, title, text, children }: Props): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.state}>
+    <View style={[styles.state, { maxWidth: 340 * useTheme().textScale }]}>
       <View style={styles.emblem}>
         <Icon name={icon} color="accent" size={32} />
       </View>
@@ -32,7 +32,6 @@ const useStyles = makeStyles((colors) => ({
   state: {
     marginHorizontal: 'auto',
     width: '100%',
-    maxWidth: 340,
     paddingVertical: space.xxl,
     gap: space.md,
   },

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { keepUnitsAttached } from '../../utils/format';
+import { keepUnitsAttached } from '../../utils/lineBreaks';
 import type { Fact } from '../../utils/wording/protocol';
 import { useTheme } from '../theme/theme';
 import { space } from '../theme/tokens';

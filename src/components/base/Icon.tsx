@@ -14,18 +14,20 @@ interface Props {
   size?: number;
 }
 
+const MAX_GROWTH = 1.3;
 const Svg = svgElement('svg');
 
 /** Decoration only: the words beside an icon carry its meaning. */
 export const Icon = memo(function Icon({ name, color = 'muted', size = 18 }: Props): ReactNode {
-  const { colors } = useTheme();
+  const { colors, textScale } = useTheme();
+  const side = size * Math.min(textScale, MAX_GROWTH);
   const launched = useLaunched();
   return (
-    <View aria-hidden style={{ width: size, height: size }}>
+    <View aria-hidden style={{ width: side, height: side }}>
       {launched && (
         <Svg
-          width={size}
-          height={size}
+          width={side}
+          height={side}
           viewBox="0 0 24 24"
           fill="none"
           stroke={colors[color]}

@@ -20,7 +20,7 @@ interface Props {
 
 export function Overlay({ title, sheet, onDismiss, actions, children }: Props): ReactNode {
   const styles = useStyles();
-  const { room } = useTheme();
+  const { room, textScale } = useTheme();
   const insets = useSafeAreaInsets();
   return (
     <Modal
@@ -42,7 +42,9 @@ export function Overlay({ title, sheet, onDismiss, actions, children }: Props): 
       <View
         style={[
           styles.panel,
-          sheet ? [styles.sheet, { paddingBottom: insets.bottom + space.lg }] : styles.dialog,
+          sheet
+            ? [styles.sheet, { paddingBottom: insets.bottom + space.lg }]
+            : [styles.dialog, { maxWidth: 420 * textScale }],
         ]}
       >
         <ScrollView
@@ -70,9 +72,9 @@ const useStyles = makeStyles((colors) => ({
     gap: space.lg,
     backgroundColor: colors.surface,
     borderWidth: 1,
-    borderColor: colors.line,
+    borderColor: colors.outline,
   },
-  dialog: { maxWidth: 420, borderRadius: radius.lg },
+  dialog: { borderRadius: radius.lg },
   sheet: { maxWidth: 600, borderTopLeftRadius: radius.lg, borderTopRightRadius: radius.lg },
   words: { flexGrow: 0 },
   content: { gap: space.sm },

@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
-import { makeStyles } from '../theme/theme';
+import { forShortLines } from '../../utils/lineBreaks';
+import { makeStyles, useTheme } from '../theme/theme';
 import type { ColorName } from '../theme/tokens';
 import { FONTS, TYPE, typeStyle, type Variant } from '../theme/typography';
 
@@ -15,15 +16,20 @@ export const Text = memo(function Text({
   color = 'ink',
   strong,
   style,
+  children,
   ...rest
 }: Props): ReactNode {
   const styles = useStyles();
+  // Text that can be copied stays exactly as it is.
+  const hinted = useTheme().room === 'tight' && typeof children === 'string' && !rest.selectable;
   return (
     <NativeText
       maxFontSizeMultiplier={TYPE[variant].grows}
       style={[styles[variant], styles[color], strong && styles.strong, style]}
       {...rest}
-    />
+    >
+      {hinted ? forShortLines(children) : children}
+    </NativeText>
   );
 });
 

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { labInWords } from '../../utils/dosing/readLab';
 import type { Adjustment, CalcResult, StopOrder } from '../../utils/dosing/result';
-import { keepUnitsAttached } from '../../utils/format';
 import { noticeText, SEVERITY, type Severity } from '../../utils/wording/notices';
 import { inputsInWords, stepsOf } from '../../utils/wording/result';
 import { sourceTag } from '../../utils/wording/source';
@@ -48,7 +47,6 @@ function LabBand({ result }: { result: Adjustment | StopOrder }): ReactNode {
 /** The readout. It takes a whole result, so it cannot draw a dose without naming the source. */
 export function DoseCard({ result, idPrefix }: { result: CalcResult; idPrefix: string }): ReactNode {
   const styles = useStyles();
-  const { narrow } = useTheme();
   const notices = (severity: Severity): ReactNode =>
     result.notices
       .filter((notice) => SEVERITY[notice.kind] === severity)
@@ -83,7 +81,7 @@ export function DoseCard({ result, idPrefix }: { result: CalcResult; idPrefix: s
         <View accessible style={styles.foot}>
           {inputsInWords(result).map((line, index) => (
             <Text key={index} variant="small" color="onReadout">
-              {narrow ? keepUnitsAttached(line) : line}
+              {line}
             </Text>
           ))}
         </View>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { keepUnitsAttached } from '../../utils/format';
+import { keepUnitsAttached } from '../../utils/lineBreaks';
 import type { Step } from '../../utils/wording/result';
 import { Icon } from '../base/Icon';
 import { Text } from '../base/Text';

@@ -22,7 +22,7 @@ export const SourceCard = memo(function SourceCard({ source, onViewTable, testID
     <Card testID={testID}>
       <Text strong>
         <Text color="muted">Source: </Text>
-        {source.protocolName}
+        <Text strong>{source.protocolName}</Text>
       </Text>
       <Inline>
         <Tag text={sourceTag(source)} />

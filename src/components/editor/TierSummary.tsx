@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { TierDraft } from '../../utils/draft/draft';
 import { hasReadableBounds, readTierDraft } from '../../utils/draft/readTierDraft';
-import { keepUnitsAttached } from '../../utils/format';
+import { keepUnitsAttached } from '../../utils/lineBreaks';
 import type { Issue, TierField } from '../../utils/protocol/issues';
 import { printedBounds } from '../../utils/wording/bounds';
 import { TIER_FIELD_LABELS } from '../../utils/wording/fields';

@@ -32,7 +32,7 @@ export const Checkbox = memoControl(function Checkbox({
       style={styles.row}
     >
       <View style={[styles.box, checked && styles.checked]}>
-        {checked && <Icon name="check" color="onAccent" />}
+        {checked && <Icon name="check" color="onAccent" size={16} />}
       </View>
       <View style={styles.words}>
         <Text>{label}</Text>

@@ -60,6 +60,8 @@ const useStyles = makeStyles((colors) => ({
   },
   segment: {
     flexGrow: 1,
+    // At most two to a line, so that four wrap evenly.
+    minWidth: '40%',
     justifyContent: 'center',
     padding: space.xs,
     outlineOffset: -4,

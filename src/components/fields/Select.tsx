@@ -34,7 +34,7 @@ export const InlineSelect = memoControl(function InlineSelect<Value extends stri
   const styles = useStyles();
   return (
     <PickerControl {...picker} style={[styles.inline, leading && styles.leading]}>
-      <Text variant={leading ? 'value' : 'suffix'} strong color="accent" aria-hidden>
+      <Text variant={leading ? 'value' : 'unitPicker'} strong color="accent" aria-hidden>
         {picker.value}
       </Text>
       <Icon name="expand" color="accent" size={14} />

@@ -130,7 +130,7 @@ export const TextField = memoControl(function TextField({
         />
         {typeof unit === 'string' ? (
           <Text
-            variant="suffix"
+            variant="small"
             color="muted"
             style={styles.unit}
             aria-hidden

@@ -33,7 +33,7 @@ export const ProtocolRow = memo(function ProtocolRow({ protocol, onOpen, onDelet
           <Text strong>{protocol.name}</Text>
           <Text variant="small">{targetInWords(protocol)}</Text>
           <Inline>
-            <Text variant="caption" color="muted">{`Edited ${formatDate(protocol.updatedAt)}`}</Text>
+            <Text variant="caption" color="muted">{`Edited ${formatDate(protocol.updatedAt)}.`}</Text>
             <CheckCode variant="caption" code={checkCodeOf(protocol)} />
           </Inline>
         </Touchable>

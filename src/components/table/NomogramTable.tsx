@@ -1,6 +1,6 @@
 import { memo, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { keepUnitsAttached } from '../../utils/format';
+import { keepUnitsAttached } from '../../utils/lineBreaks';
 import type { Protocol } from '../../utils/protocol/schema';
 import { EMPTY_CELL, tableOf, type Heading, type TableRow } from '../../utils/wording/table';
 import { Card } from '../base/Card';

@@ -16,7 +16,7 @@ export const TYPE = {
   value: { size: 18, line: 24, grows: 2, strong: true },
   body: { size: 16, line: 22, grows: 2, strong: false },
   small: { size: 14, line: 20, grows: 2, strong: false },
-  suffix: { size: 14, line: 20, grows: 1.5, strong: false },
+  unitPicker: { size: 14, line: 20, grows: 1.5, strong: false },
   label: { size: 13, line: 18, grows: 2, strong: true },
   caption: { size: 12, line: 16, grows: 2, strong: false },
   tab: { size: 11, line: 14, grows: 1, strong: true },

@@ -4,7 +4,7 @@ import { ListRow } from '../../components/base/ListRow';
 import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
 import { BUILT_INS } from '../../services/builtIns';
-import { keepUnitsAttached } from '../../utils/format';
+import { keepUnitsAttached } from '../../utils/lineBreaks';
 import { LABS } from '../../utils/labs';
 import type { Protocol } from '../../utils/protocol/schema';
 import { startInWords, targetInWords } from '../../utils/wording/protocol';
