@@ -116,7 +116,7 @@ module.exports = defineConfig([
         },
         {
           selector:
-            ':matches(ImportExpression[source.value!="./managementStacks"], CallExpression[callee.name="require"])',
+            ':matches(ImportExpression[source.value!="./laterStacks"], CallExpression[callee.name="require"])',
           message: 'Import statically, where the import rules can see it.',
         },
       ],

@@ -1,7 +1,7 @@
 import { storageWith } from '../support/protocols';
 import { expect, test } from './support/test';
 
-const SECOND_SCRIPT = '**/managementStacks-*.js';
+const SECOND_SCRIPT = '**/laterStacks-*.js';
 
 test('a dose does not wait for the second script, and a tab that needs it opens when it comes', async ({
   user,

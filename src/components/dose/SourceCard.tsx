@@ -13,13 +13,12 @@ import { useTheme } from '../theme/theme';
 interface Props {
   source: Source;
   onViewTable?: (protocolId: string) => void;
-  testID?: string;
 }
 
-export const SourceCard = memo(function SourceCard({ source, onViewTable, testID }: Props): ReactNode {
+const Contents = memo(function Contents({ source, onViewTable }: Props): ReactNode {
   const { textScale } = useTheme();
   return (
-    <Card testID={testID}>
+    <>
       <Text strong>
         <Text color="muted">Source: </Text>
         <Text strong>{source.protocolName}</Text>
@@ -44,6 +43,14 @@ export const SourceCard = memo(function SourceCard({ source, onViewTable, testID
           />
         )}
       </Inline>
-    </Card>
+    </>
   );
 });
+
+export function SourceCard({ testID, ...contents }: Props & { testID?: string }): ReactNode {
+  return (
+    <Card testID={testID}>
+      <Contents {...contents} />
+    </Card>
+  );
+}

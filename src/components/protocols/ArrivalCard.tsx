@@ -22,7 +22,7 @@ interface Props {
 }
 
 function edition(protocol: Protocol): string {
-  return `${formatDateTime(protocol.updatedAt)} · ${checkCodeOf(protocol)}`;
+  return `${formatDateTime(protocol.updatedAt)}\n${checkCodeOf(protocol)}`;
 }
 
 export const ArrivalCard = memo(function ArrivalCard({ arrival, resolution, onResolve }: Props): ReactNode {

@@ -1,11 +1,8 @@
-import { createConfig, StyledProvider } from '@gluestack-style/react';
 import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { useColorScheme, useWindowDimensions } from 'react-native';
 import { BROWSER_TEXT_SCALE } from './browserTextScale';
 import { ThemeContext, type Theme } from './theme';
-import { PALETTES, radius, space } from './tokens';
-
-const gluestackConfig = createConfig({ aliases: {}, tokens: { space, radii: radius } });
+import { PALETTES } from './tokens';
 
 const TABLE_WIDTH = 300;
 const DOSE_LINE_WIDTH = 380;
@@ -22,9 +19,5 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
     (): Theme => ({ scheme, colors: PALETTES[scheme], textScale, room, narrow }),
     [scheme, textScale, room, narrow],
   );
-  return (
-    <StyledProvider config={gluestackConfig} colorMode={scheme}>
-      <ThemeContext value={theme}>{children}</ThemeContext>
-    </StyledProvider>
-  );
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
 }

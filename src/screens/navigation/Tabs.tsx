@@ -5,8 +5,8 @@ import { Platform, View } from 'react-native';
 import { TabBar } from '../../components/layout/TabBar';
 import { useTheme } from '../../components/theme/theme';
 import { capitalize } from '../../utils/format';
-import { AdjustStack, CalculateStack, ReferencesStack } from './dosingStacks';
-import { OptionsStack, ProtocolsStack } from './managementTabs';
+import { AdjustStack, CalculateStack } from './dosingStacks';
+import { OptionsStack, ProtocolsStack, ReferencesStack } from './laterTabs';
 import type { TabRoutes } from './routes';
 import { NO_HEADER } from './Stack';
 

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { AdjustScreen } from '../calculator/AdjustScreen';
 import { CalculateScreen } from '../calculator/CalculateScreen';
 import { ReferenceScreen } from '../references/ReferenceScreen';
-import { ReferencesScreen } from '../references/ReferencesScreen';
 import { NO_HEADER, Stack } from './Stack';
 
 const reference = <Stack.Screen name="Reference" getComponent={() => ReferenceScreen} />;
@@ -20,15 +19,6 @@ export function AdjustStack(): ReactNode {
   return (
     <Stack.Navigator screenOptions={NO_HEADER}>
       <Stack.Screen name="Adjust" component={AdjustScreen} />
-      {reference}
-    </Stack.Navigator>
-  );
-}
-
-export function ReferencesStack(): ReactNode {
-  return (
-    <Stack.Navigator screenOptions={NO_HEADER}>
-      <Stack.Screen name="References" component={ReferencesScreen} />
       {reference}
     </Stack.Navigator>
   );

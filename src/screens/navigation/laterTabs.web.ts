@@ -3,7 +3,7 @@
 import 'expo'; // Installs the loader that import() calls.
 import { createElement, use, type ComponentType } from 'react';
 
-const arrival = import('./managementStacks');
+const arrival = import('./laterStacks');
 
 type Stacks = Awaited<typeof arrival>;
 
@@ -19,3 +19,4 @@ function onArrival(name: keyof Stacks): ComponentType {
 
 export const OptionsStack = onArrival('OptionsStack');
 export const ProtocolsStack = onArrival('ProtocolsStack');
+export const ReferencesStack = onArrival('ReferencesStack');

@@ -1,0 +1,1 @@
+export { OptionsStack, ProtocolsStack, ReferencesStack } from './laterStacks';

@@ -1,1 +1,0 @@
-export { OptionsStack, ProtocolsStack } from './managementStacks';
