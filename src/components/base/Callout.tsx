@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../theme/theme';
 import { radius, space, TINTS, type Tint } from '../theme/tokens';
+import { TYPE } from '../theme/typography';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
@@ -43,9 +44,7 @@ export const Callout = memo(function Callout({
   return (
     <View testID={testID} style={[styles.callout, { backgroundColor: colors[soft] }]}>
       <View style={styles.message} role={announce ? 'alert' : undefined}>
-        <View style={[styles.icon, { height: 20 * textScale }]}>
-          <Icon name={icon} color={ink} />
-        </View>
+        <Icon name={icon} color={ink} lineHeight={TYPE.small.line * textScale} />
         <View style={styles.words}>
           {title !== undefined && (
             <Text strong color={ink}>
@@ -63,6 +62,5 @@ export const Callout = memo(function Callout({
 const styles = StyleSheet.create({
   callout: { padding: space.md, gap: space.md, borderRadius: radius.md },
   message: { flexDirection: 'row', gap: space.sm },
-  icon: { justifyContent: 'center' },
   words: { flex: 1, gap: space.xs },
 });

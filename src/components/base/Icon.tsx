@@ -12,18 +12,20 @@ interface Props {
   name: IconName;
   color?: ColorName;
   size?: number;
+  /** Centres the icon on a line of text of this height. */
+  lineHeight?: number;
 }
 
 const MAX_GROWTH = 1.3;
 const Svg = svgElement('svg');
 
 /** Decoration only: the words beside an icon carry its meaning. */
-export const Icon = memo(function Icon({ name, color = 'muted', size = 18 }: Props): ReactNode {
+export const Icon = memo(function Icon({ name, color = 'muted', size = 18, lineHeight }: Props): ReactNode {
   const { colors, textScale } = useTheme();
   const side = size * Math.min(textScale, MAX_GROWTH);
   const launched = useLaunched();
   return (
-    <View aria-hidden style={{ width: side, height: side }}>
+    <View aria-hidden style={{ width: side, height: lineHeight ?? side, justifyContent: 'center' }}>
       {launched && (
         <Svg
           width={side}

@@ -78,13 +78,9 @@ export function DoseCard({ result, idPrefix }: { result: CalcResult; idPrefix: s
         {stepsOf(result).map((step) => (
           <DoseStep key={step.id} step={step} testID={`${idPrefix}-${step.id}`} />
         ))}
-        <View accessible style={styles.foot}>
-          {inputsInWords(result).map((line, index) => (
-            <Text key={index} variant="small" color="onReadout">
-              {line}
-            </Text>
-          ))}
-        </View>
+        <Text variant="small" color="onReadout" style={styles.foot}>
+          {inputsInWords(result).join('\n')}
+        </Text>
       </View>
       {notices('instruction')}
       {notices('caution')}

@@ -5,6 +5,7 @@ import type { Step } from '../../utils/wording/result';
 import { Icon } from '../base/Icon';
 import { Text } from '../base/Text';
 import { Inline } from '../layout/Row';
+import { STACK } from '../layout/stack';
 import { makeStyles, useTheme } from '../theme/theme';
 import { space } from '../theme/tokens';
 
@@ -41,15 +42,16 @@ export function DoseStep({ step, testID }: { step: Step; testID: string }): Reac
       </Inline>
     );
   }
+  const details = step.details.join('\n');
   const color = isHold ? 'onReadoutAlarm' : 'onReadout';
   return (
-    <View accessible style={styles.step}>
+    <View accessible style={[styles.step, styles.figure]}>
       {label}
       <Inline spread testID={testID}>
         <Text variant="figure" color={color}>
-          {step.amount}{' '}
+          {`${step.amount} `}
           <Text variant="unit" color={color} style={styles.unit}>
-            {step.unit}{' '}
+            {`${step.unit} `}
           </Text>
         </Text>
         {step.capApplied && (
@@ -58,11 +60,11 @@ export function DoseStep({ step, testID }: { step: Step; testID: string }): Reac
           </Text>
         )}
       </Inline>
-      {step.details.map((detail, index) => (
-        <Text key={index} variant="small" color="onReadout">
-          {narrow ? keepUnitsAttached(detail) : detail}
+      {details !== '' && (
+        <Text variant="small" color="onReadout">
+          {narrow ? keepUnitsAttached(details) : details}
         </Text>
-      ))}
+      )}
     </View>
   );
 }
@@ -74,6 +76,7 @@ const useStyles = makeStyles((colors) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.readoutLine,
   },
+  figure: STACK,
   stop: { gap: space.sm, paddingVertical: space.lg },
   // On phones a nested line height would apply to the whole line and clip the figure.
   unit: { lineHeight: undefined },
