@@ -28,7 +28,7 @@ export function ListScreen<Item>({ list, ...frame }: FrameProps & { list: FlatLi
       <FlatList
         testID="screen-scroll"
         tabIndex={KEYBOARD_STOP}
-        windowSize={5}
+        windowSize={3}
         maxToRenderPerBatch={4}
         contentContainerStyle={[columnStyle(frame.wide), CONTENT_SPACING]}
         {...list}

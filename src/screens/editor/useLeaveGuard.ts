@@ -1,5 +1,6 @@
 import { StackActions, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
+import { useAfterPaint } from '../../components/layout/useAfterPaint';
 import { guardUnload } from '../../services/device/guardUnload';
 import type { ScreenProps } from '../navigation/routes';
 
@@ -20,22 +21,23 @@ export function useLeaveGuard({ navigation, route }: ScreenProps<'Editor'>, edit
     released.current ? navigation.dispatch(data.action) : setBlocked(data.action),
   );
 
-  // On another tab a draft with edits waits under a badge, and one without any closes.
+  // On another tab a draft with edits waits, and one without any closes.
   useEffect(() => {
-    const tab = navigation.getParent();
-    if (!edited) {
-      return tab?.addListener('blur', () => {
-        const { key, routes } = navigation.getState();
-        if (routes.at(-1)?.key === route.key) navigation.dispatch({ ...StackActions.pop(), target: key });
-      });
-    }
-    tab?.setOptions({ tabBarBadge: 'unsaved edits' });
-    const stopGuarding = guardUnload?.();
-    return () => {
-      tab?.setOptions({ tabBarBadge: undefined });
-      stopGuarding?.();
-    };
+    if (edited) return guardUnload?.();
+    return navigation.getParent()?.addListener('blur', () => {
+      const { key, routes } = navigation.getState();
+      if (routes.at(-1)?.key === route.key) navigation.dispatch({ ...StackActions.pop(), target: key });
+    });
   }, [navigation, route.key, edited]);
+
+  // The badge redraws the whole navigator, which the first keystroke must not wait for.
+  const badged = useAfterPaint(edited);
+  useEffect(() => {
+    if (!badged) return;
+    const tab = navigation.getParent();
+    tab?.setOptions({ tabBarBadge: 'unsaved edits' });
+    return () => tab?.setOptions({ tabBarBadge: undefined });
+  }, [navigation, badged]);
 
   return {
     asking: blocked !== null,
