@@ -34,7 +34,7 @@ export function BasicsSection(props: DraftProps): ReactNode {
   return (
     <Section title="Protocol">
       <Card>
-        <TextField words {...bindDraft(props, 'name')} />
+        <TextField {...bindDraft(props, 'name')} />
         <Row basis={150}>
           <Select
             label="Lab type"

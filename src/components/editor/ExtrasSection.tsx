@@ -33,14 +33,13 @@ function SourceFold(props: SectionProps): ReactNode {
         callAbove: (text) => `Call if more than ${text}`,
       }}
     >
-      <TextField words {...bindDraft(props, 'indication')} />
+      <TextField {...bindDraft(props, 'indication')} />
       <TextField
-        words
         multiline
         {...bindDraft(props, 'sourceCitation')}
         hint="The policy’s number, version and date. Shown on every source card."
       />
-      <TextField words multiline {...bindDraft(props, 'note')} />
+      <TextField multiline {...bindDraft(props, 'note')} />
       <Row>
         <TextField {...bindDraft(props, 'callBelow')} unit={unit} />
         <TextField {...bindDraft(props, 'callAbove')} unit={unit} />

@@ -11,6 +11,7 @@ import { Select } from '../fields/Select';
 import { TextField } from '../fields/TextField';
 import { BOLUS_CHOICES, RATE_CHOICES } from '../fields/unitChoices';
 import { Column, Row } from '../layout/Row';
+import { WORDS } from './binding';
 import { TierSummary } from './TierSummary';
 
 const LEFT_OUT_SHOWN = 8;
@@ -67,7 +68,7 @@ export function PastePanel({
   return (
     <Card>
       <TextField
-        words
+        {...WORDS}
         multiline
         autoFocus
         label="Paste a table"

@@ -85,7 +85,7 @@ function RemarkFields(props: TierProps): ReactNode {
           testID="tier-call"
         />
       )}
-      <TextField words multiline {...bindTier(props, 'note')} />
+      <TextField multiline {...bindTier(props, 'note')} />
       {movesRate(tier) && (
         <>
           <Text variant="small" color="muted">

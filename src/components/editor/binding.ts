@@ -19,6 +19,11 @@ export interface TierProps {
   onChange: (change: Partial<TierDraft>) => void;
 }
 
+const WORD_FIELDS: (DraftText | TierText)[] = ['name', 'indication', 'sourceCitation', 'note'];
+
+/** Figures keep the plain input: gluestack's draws twice at each key. */
+export const WORDS = { words: true, parts: GLUESTACK_INPUT };
+
 function kebab(field: string): string {
   return field.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`);
 }
@@ -32,7 +37,7 @@ export function bindDraft<Field extends DraftText>(
     value: draft[field],
     onChangeText: (text) => edit((current) => ({ ...current, [field]: text })),
     testID: `editor-${kebab(field)}`,
-    parts: GLUESTACK_INPUT,
+    ...(WORD_FIELDS.includes(field) && WORDS),
     ...fieldFeedback(feedback, field),
   };
 }
@@ -43,7 +48,7 @@ export function bindTier({ tier, feedback, onChange }: TierProps, field: TierTex
     value: tier[field],
     onChangeText: (text) => onChange({ [field]: text }),
     testID: `tier-${kebab(field)}`,
-    parts: GLUESTACK_INPUT,
+    ...(WORD_FIELDS.includes(field) && WORDS),
     ...fieldFeedback(feedback, field),
   };
 }
