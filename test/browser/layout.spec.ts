@@ -42,3 +42,11 @@ test('on a tablet the preview stays in view while the last tier is edited', asyn
   await expect(user.find('editor-name')).not.toBeInViewport();
   await expect(user.find('editor-preview').getByText('135')).toBeInViewport();
 });
+
+test('a long list draws only the rows near the view', async ({ user, page }) => {
+  await user.open(storageWith(library(100)));
+  await user.tap('tab-protocols');
+  await user.find('protocol-row').nth(8).waitFor();
+  await page.waitForTimeout(1500);
+  expect(await user.find('protocol-row').count()).toBeLessThan(25);
+});

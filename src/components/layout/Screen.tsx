@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
+import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
+import { space } from '../theme/tokens';
 import { columnStyle, KEYBOARD_STOP, ScreenFrame, type FrameProps } from './ScreenFrame';
 import { CONTENT_SPACING, Scroller } from './Scroller';
 
@@ -21,6 +22,10 @@ export function Screen({
   );
 }
 
+function Separator(): ReactNode {
+  return <View style={styles.separated} />;
+}
+
 /** A screen whose rows are drawn only as they come near the view. */
 export function ListScreen<Item>({ list, ...frame }: FrameProps & { list: FlatListProps<Item> }): ReactNode {
   return (
@@ -30,7 +35,9 @@ export function ListScreen<Item>({ list, ...frame }: FrameProps & { list: FlatLi
         tabIndex={KEYBOARD_STOP}
         windowSize={3}
         maxToRenderPerBatch={4}
-        contentContainerStyle={[columnStyle(frame.wide), CONTENT_SPACING]}
+        contentContainerStyle={[columnStyle(frame.wide), CONTENT_SPACING, styles.list]}
+        ListHeaderComponentStyle={styles.separated}
+        ItemSeparatorComponent={Separator}
         {...list}
       />
     </ScreenFrame>
@@ -39,4 +46,7 @@ export function ListScreen<Item>({ list, ...frame }: FrameProps & { list: FlatLi
 
 const styles = StyleSheet.create({
   centred: { flexGrow: 1, justifyContent: 'center' },
+  // When the edge of a list's window falls in a gap, the list finds no row there and draws them all.
+  list: { gap: 0 },
+  separated: { paddingBottom: space.md },
 });
