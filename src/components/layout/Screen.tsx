@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
-import { space } from '../theme/tokens';
+import { StyleSheet } from 'react-native';
 import { columnStyle, KEYBOARD_STOP, ScreenFrame, type FrameProps } from './ScreenFrame';
-import { CONTENT_SPACING, Scroller } from './Scroller';
+import { Scroller } from './Scroller';
 
 export function Screen({
   children,
@@ -22,31 +21,4 @@ export function Screen({
   );
 }
 
-function Separator(): ReactNode {
-  return <View style={styles.separated} />;
-}
-
-/** A screen whose rows are drawn only as they come near the view. */
-export function ListScreen<Item>({ list, ...frame }: FrameProps & { list: FlatListProps<Item> }): ReactNode {
-  return (
-    <ScreenFrame {...frame}>
-      <FlatList
-        testID="screen-scroll"
-        tabIndex={KEYBOARD_STOP}
-        windowSize={3}
-        maxToRenderPerBatch={4}
-        contentContainerStyle={[columnStyle(frame.wide), CONTENT_SPACING, styles.list]}
-        ListHeaderComponentStyle={styles.separated}
-        ItemSeparatorComponent={Separator}
-        {...list}
-      />
-    </ScreenFrame>
-  );
-}
-
-const styles = StyleSheet.create({
-  centred: { flexGrow: 1, justifyContent: 'center' },
-  // When the edge of a list's window falls in a gap, the list finds no row there and draws them all.
-  list: { gap: 0 },
-  separated: { paddingBottom: space.md },
-});
+const styles = StyleSheet.create({ centred: { flexGrow: 1, justifyContent: 'center' } });

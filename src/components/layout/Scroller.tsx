@@ -38,13 +38,16 @@ export function Scroller({
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       {...scrollView}
     >
-      <View ref={content} collapsable={false} style={[column, CONTENT_SPACING, STACK]}>
+      <View ref={content} collapsable={false} style={[column, styles.padding, styles.stack]}>
         <RevealContext value={reveal}>{children}</RevealContext>
       </View>
     </ScrollView>
   );
 }
 
-export const { CONTENT_SPACING } = StyleSheet.create({
-  CONTENT_SPACING: { gap: space.md, paddingTop: space.xs, paddingBottom: space.xl },
+const styles = StyleSheet.create({
+  padding: { paddingTop: space.xs, paddingBottom: space.xl },
+  stack: { ...STACK, gap: space.md },
 });
+
+export const CONTENT_PADDING = styles.padding;

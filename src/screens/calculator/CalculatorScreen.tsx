@@ -6,7 +6,7 @@ import { Answer } from '../../components/dose/Answer';
 import { ConfirmBanner } from '../../components/dose/ConfirmBanner';
 import { EmptyReadout } from '../../components/dose/EmptyReadout';
 import { PatientForm } from '../../components/dose/PatientForm';
-import { OnceLaunched, useLaunched } from '../../components/layout/launch';
+import { useLaunched } from '../../components/layout/launch';
 import { Panes } from '../../components/layout/Panes';
 import { Screen } from '../../components/layout/Screen';
 import { useTheme } from '../../components/theme/theme';
@@ -99,6 +99,7 @@ export function CalculatorScreen({
   ...body
 }: BodyProps & { title: string; footer?: ReactNode }): ReactNode {
   const { patient, newPatient } = useApp();
+  const launched = useLaunched();
   if (useStore(patient, (state) => state.concealed)) return <PrivacyCover />;
   return (
     <Screen
@@ -109,7 +110,7 @@ export function CalculatorScreen({
       }
     >
       <Body {...body} />
-      <OnceLaunched>{footer}</OnceLaunched>
+      {launched && footer}
     </Screen>
   );
 }

@@ -18,6 +18,7 @@ import { SavedProtocolTools } from './SavedProtocolTools';
 import { TrialRun } from './TrialRun';
 import { useDraft } from './useDraft';
 import { useLeaveGuard } from './useLeaveGuard';
+import { useUnsavedBadge } from './useUnsavedBadge';
 
 export function EditorScreen(props: ScreenProps<'Editor'>): ReactNode {
   const { navigation, route } = props;
@@ -31,6 +32,7 @@ export function EditorScreen(props: ScreenProps<'Editor'>): ReactNode {
   );
   const { draft, edit, edited, feedback, issues, protocol } = editing;
   const guard = useLeaveGuard(props, edited);
+  useUnsavedBadge(props, edited);
   const [problem, setProblem] = useState<string | null>(null);
   const saving = useRef(false);
 

@@ -1,6 +1,5 @@
 import { StackActions, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import { useAfterPaint } from '../../components/layout/useAfterPaint';
 import { guardUnload } from '../../services/device/guardUnload';
 import type { ScreenProps } from '../navigation/routes';
 
@@ -29,15 +28,6 @@ export function useLeaveGuard({ navigation, route }: ScreenProps<'Editor'>, edit
       if (routes.at(-1)?.key === route.key) navigation.dispatch({ ...StackActions.pop(), target: key });
     });
   }, [navigation, route.key, edited]);
-
-  // The badge redraws the whole navigator, which the first keystroke must not wait for.
-  const badged = useAfterPaint(edited);
-  useEffect(() => {
-    if (!badged) return;
-    const tab = navigation.getParent();
-    tab?.setOptions({ tabBarBadge: 'unsaved edits' });
-    return () => tab?.setOptions({ tabBarBadge: undefined });
-  }, [navigation, badged]);
 
   return {
     asking: blocked !== null,

@@ -4,13 +4,13 @@ import { CalculateScreen } from '../calculator/CalculateScreen';
 import { ReferenceScreen } from '../references/ReferenceScreen';
 import { NO_HEADER, Stack } from './Stack';
 
-const reference = <Stack.Screen name="Reference" getComponent={() => ReferenceScreen} />;
+export const referenceRoute = <Stack.Screen name="Reference" getComponent={() => ReferenceScreen} />;
 
 export function CalculateStack(): ReactNode {
   return (
     <Stack.Navigator screenOptions={NO_HEADER}>
       <Stack.Screen name="Calculate" component={CalculateScreen} />
-      {reference}
+      {referenceRoute}
     </Stack.Navigator>
   );
 }
@@ -19,7 +19,7 @@ export function AdjustStack(): ReactNode {
   return (
     <Stack.Navigator screenOptions={NO_HEADER}>
       <Stack.Screen name="Adjust" component={AdjustScreen} />
-      {reference}
+      {referenceRoute}
     </Stack.Navigator>
   );
 }

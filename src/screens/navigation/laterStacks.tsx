@@ -7,8 +7,8 @@ import { PrivacyScreen } from '../options/PrivacyScreen';
 import { ImportScreen } from '../protocols/ImportScreen';
 import { NewProtocolScreen } from '../protocols/NewProtocolScreen';
 import { ProtocolsScreen } from '../protocols/ProtocolsScreen';
-import { ReferenceScreen } from '../references/ReferenceScreen';
 import { ReferencesScreen } from '../references/ReferencesScreen';
+import { referenceRoute } from './dosingStacks';
 import { NO_HEADER, Stack } from './Stack';
 
 function Navigator({ children }: { children: ReactNode }): ReactNode {
@@ -34,7 +34,7 @@ export function ReferencesStack(): ReactNode {
   return (
     <Navigator>
       <Stack.Screen name="References" component={ReferencesScreen} />
-      <Stack.Screen name="Reference" getComponent={() => ReferenceScreen} />
+      {referenceRoute}
     </Navigator>
   );
 }

@@ -1,7 +1,7 @@
 import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { Button } from '../../components/base/Button';
 import { Text } from '../../components/base/Text';
-import { ListScreen } from '../../components/layout/Screen';
+import { ListScreen } from '../../components/layout/ListScreen';
 import { ArrivalCard } from '../../components/protocols/ArrivalCard';
 import { useApp } from '../../services/appContext';
 import { present } from '../../utils/collections';

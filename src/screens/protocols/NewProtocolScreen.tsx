@@ -3,7 +3,7 @@ import { RowCard } from '../../components/base/RowCard';
 import { ListRow } from '../../components/base/ListRow';
 import { Heading } from '../../components/base/Text';
 import { Column } from '../../components/layout/Row';
-import { ListScreen } from '../../components/layout/Screen';
+import { ListScreen } from '../../components/layout/ListScreen';
 import { Section } from '../../components/layout/Section';
 import { useApp, useCustomProtocols } from '../../services/appContext';
 import { BUILT_INS } from '../../services/builtIns';

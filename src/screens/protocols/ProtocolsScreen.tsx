@@ -6,7 +6,7 @@ import type { Message } from '../../components/base/Callout';
 import { EmptyState } from '../../components/base/EmptyState';
 import { Loading } from '../../components/base/Loading';
 import { Column, Row } from '../../components/layout/Row';
-import { ListScreen } from '../../components/layout/Screen';
+import { ListScreen } from '../../components/layout/ListScreen';
 import { ProtocolRow } from '../../components/protocols/ProtocolRow';
 import { useApp } from '../../services/appContext';
 import { pickProtocols, shareProtocols } from '../../services/exchange';
