@@ -1,5 +1,5 @@
 import { decimal } from '../../src/utils/decimal';
-import { calculationOf } from '../../src/utils/dosing/calculation';
+import { calculationOf, whileTyping } from '../../src/utils/dosing/calculation';
 import { measureIn, rateIn, rateSwitchedTo } from '../../src/utils/dosing/convertEntry';
 import { EMPTY_INPUT } from '../../src/utils/dosing/input';
 import { CM_PER, KG_PER } from '../../src/utils/units';
@@ -8,15 +8,15 @@ import { adjust, request } from './engine';
 
 describe('while a field is being typed', () => {
   test('Calculate answers and Adjust waits', () => {
-    expect(calculationOf('calculate', request(), 'weight')).toMatchObject({
+    expect(whileTyping(calculationOf('calculate', request()), 'weight')).toMatchObject({
       result: { kind: 'start' },
       refusal: null,
     });
-    expect(calculationOf('adjust', request({ lab: '40' }), 'labValue')).toMatchObject({
+    expect(whileTyping(calculationOf('adjust', request({ lab: '40' })), 'labValue')).toMatchObject({
       result: null,
       refusal: null,
     });
-    expect(calculationOf('adjust', request({ lab: '40' }), null)).toMatchObject({
+    expect(calculationOf('adjust', request({ lab: '40' }))).toMatchObject({
       result: { kind: 'adjust' },
       refusal: null,
       missing: [],
@@ -25,23 +25,22 @@ describe('while a field is being typed', () => {
 
   test('its own error waits, and others stay', () => {
     const typed = request({ weight: '8', rate: '18', lab: '1' });
-    expect(Object.keys(calculationOf('adjust', typed, 'labValue').errors)).toEqual(['weight']);
-    expect(calculationOf('adjust', typed, 'labValue').refusal).toBeNull();
-    expect(calculationOf('adjust', typed, null)).toMatchObject({
+    expect(Object.keys(whileTyping(calculationOf('adjust', typed), 'labValue').errors)).toEqual(['weight']);
+    expect(whileTyping(calculationOf('adjust', typed), 'labValue').refusal).toBeNull();
+    expect(calculationOf('adjust', typed)).toMatchObject({
       result: null,
       refusal: { kind: 'withheld' },
       missing: [],
     });
-    expect(Object.keys(calculationOf('adjust', typed, null).errors)).toEqual(['weight', 'labValue']);
+    expect(Object.keys(calculationOf('adjust', typed).errors)).toEqual(['weight', 'labValue']);
   });
 });
 
 test('a new patient has every field missing and none in error', () => {
-  const { missing, errors, scale } = calculationOf(
-    'adjust',
-    { ...request({ settings: { weightBasis: 'lean' } }), input: EMPTY_INPUT },
-    null,
-  );
+  const { missing, errors, scale } = calculationOf('adjust', {
+    ...request({ settings: { weightBasis: 'lean' } }),
+    input: EMPTY_INPUT,
+  });
   expect([missing, errors, scale.kg]).toEqual([
     ['weight', 'height', 'sex', 'currentRate', 'labValue'],
     {},
@@ -58,7 +57,7 @@ test('a new patient’s rate is asked for in units/h, with nothing confirmed', (
 });
 
 test('the dosing weight is known before there is a result', () => {
-  expect(calculationOf('adjust', request(), null).scale.kg.toNumber()).toBe(80);
+  expect(calculationOf('adjust', request()).scale.kg.toNumber()).toBe(80);
 });
 
 describe('switching units', () => {

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { useAnnouncement } from '../../components/base/useAnnouncement';
 import { useApp, useSettings } from '../../services/appContext';
 import type { PatientStore } from '../../services/stores/patientStore';
-import { calculationOf, type Calculation, type Mode } from '../../utils/dosing/calculation';
+import { calculationOf, whileTyping, type Calculation, type Mode } from '../../utils/dosing/calculation';
 import type { Protocol } from '../../utils/protocol/schema';
 import { spokenResult } from '../../utils/wording/result';
 
@@ -16,10 +16,11 @@ export function useCalculation(
   const { haptics } = useApp().services;
   const settings = useSettings();
   const { input, typing, changedAt } = useStore(patient);
-  const calculation = useMemo(
-    () => protocol && calculationOf(mode, { protocol, input, settings, now: changedAt }, typing),
-    [mode, protocol, input, settings, changedAt, typing],
+  const whole = useMemo(
+    () => protocol && calculationOf(mode, { protocol, input, settings, now: changedAt }),
+    [mode, protocol, input, settings, changedAt],
   );
+  const calculation = whole && typing ? whileTyping(whole, typing) : whole;
 
   const settled = calculation?.result && typing === null ? spokenResult(calculation.result) : null;
   useAnnouncement(settled);

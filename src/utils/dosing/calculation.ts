@@ -22,23 +22,34 @@ export interface Calculation {
   errors: Partial<Record<InputField, string>>;
 }
 
-export function calculationOf(mode: Mode, request: DoseRequest, typing: InputField | null): Calculation {
+export function calculationOf(mode: Mode, request: DoseRequest): Calculation {
   const isStart = mode === 'calculate';
   const method = isStart ? startWeightMethod(request) : adjustWeightMethod(request);
   const outcome = isStart ? calculateStart(request) : calculateAdjustment(request);
   const findings = findingsOf(outcome);
   const errors = findings.flatMap((finding) =>
-    finding.kind === 'refused' && finding.field !== typing ? [[finding.field, finding.message]] : [],
+    finding.kind === 'refused' ? [[finding.field, finding.message]] : [],
   );
   return {
     mode,
     request,
     method,
     scale: basisOf(request, readBody(request, method).value?.value.dosingWeightKg ?? null),
-    // Adjust waits because "130" passes through "13", and "0.8" through "0".
-    result: isResult(outcome) && (isStart || typing === null) ? outcome : null,
-    refusal: !isResult(outcome) && typing === null ? outcome : null,
+    result: isResult(outcome) ? outcome : null,
+    refusal: isResult(outcome) ? null : outcome,
     missing: findings.filter((finding) => finding.kind === 'missing').map((finding) => finding.field),
     errors: Object.fromEntries(errors),
+  };
+}
+
+/** What may be shown of a calculation before typing in `typing` has ended. */
+export function whileTyping(calculation: Calculation, typing: InputField): Calculation {
+  const { mode, result, errors } = calculation;
+  return {
+    ...calculation,
+    // Adjust waits because "130" passes through "13", and "0.8" through "0".
+    result: mode === 'adjust' ? null : result,
+    refusal: null,
+    errors: Object.fromEntries(Object.entries(errors).filter(([field]) => field !== typing)),
   };
 }

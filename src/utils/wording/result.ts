@@ -4,6 +4,7 @@ import { labInWords } from '../dosing/readLab';
 import type { Adjustment, Body, Bolus, CalcResult, Rate, StartingDose } from '../dosing/result';
 import { capitalize, formatAmount, formatClock, formatNumber, formatRounded, formatWeight } from '../format';
 import { LABS } from '../labs';
+import { memoize } from '../memoize';
 import { CM_PER } from '../units';
 import { noticeText, SEVERITY } from './notices';
 import { sourceTag } from './source';
@@ -110,11 +111,11 @@ function adjustmentSteps(result: Adjustment): Step[] {
   ];
 }
 
-export function stepsOf(result: CalcResult): Step[] {
+export const stepsOf = memoize((result: CalcResult): Step[] => {
   if (result.kind === 'start') return startSteps(result);
   if (result.kind === 'adjust') return adjustmentSteps(result);
   return [{ kind: 'stop', id: 'stop', label: STOP_AND_CALL, text: 'The prescriber decides what follows' }];
-}
+});
 
 function bodyInWords({ actualKg, dosingWeightKg, basis, stature }: Body): string[] {
   // Pounds come from the unrounded weight, so that 176 lb is repeated as 176 lb.
