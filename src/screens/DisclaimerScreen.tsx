@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../components/base/Button';
 import { DisclaimerText } from '../components/base/DisclaimerText';
 import { Logo } from '../components/base/Logo';
+import { Box } from '../components/base/primitives';
 import { Heading, Text } from '../components/base/Text';
 import { Checkbox } from '../components/fields/Checkbox';
 import { Screen } from '../components/layout/Screen';
@@ -20,15 +21,15 @@ export function DisclaimerScreen(): ReactNode {
     });
   return (
     <Screen standalone>
-      <View style={styles.masthead}>
+      <Box style={styles.masthead}>
         <Logo size={64} />
-        <View>
+        <Box>
           <Heading level={1} variant="figure">
             Tierline
           </Heading>
           <Text color="muted">Heparin nomogram calculator</Text>
-        </View>
-      </View>
+        </Box>
+      </Box>
       <DisclaimerText tablesUnchecked={builtInsAwaitingReview().length > 0} />
       <Checkbox
         label="I am a qualified clinician"

@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { library, storageWith } from '../support/protocols';
+import { adjust } from '../support/steps';
 import { expect, test } from './support/test';
 import { visitDamagedRecord, walk } from './support/walk';
 
@@ -79,4 +80,31 @@ test('editing, saving and deleting a protocol, by keyboard alone', async ({ user
     ['dialog-confirm', '\n'],
   ]);
   await user.sees('screen', 'No custom protocols');
+});
+
+test('headings, landmarks, the strip and the table have their roles, and icons have none', async ({
+  user,
+  page,
+}) => {
+  await user.open();
+  await adjust(user, { weight: '80', rate: '1440', lab: '40' });
+  const main = page.getByRole('main');
+  await expect(main.getByRole('heading', { level: 1 })).toHaveText('Adjust');
+  await expect(main.getByRole('img')).toHaveAccessibleName('Range strip. Target 46–70 s. aPTT 40 s');
+  await expect(main.getByRole('list', { name: 'Nomogram table' }).getByRole('listitem')).toHaveCount(5);
+  await expect(page.getByRole('navigation').getByRole('tablist').getByRole('tab')).toHaveCount(5);
+});
+
+test('a tap on a field’s unit puts the cursor in the field', async ({ user, page }) => {
+  await user.open();
+  await expect(user.find('calculate-weight')).not.toBeFocused();
+  await page.getByText('kg', { exact: true }).click();
+  await expect(user.find('calculate-weight')).toBeFocused();
+});
+
+test('a name in a right-to-left script runs from the right', async ({ user }) => {
+  const name = 'הפרין ICU';
+  await user.open(storageWith(library(1).map((protocol) => ({ ...protocol, name }))));
+  await user.tap('tab-protocols');
+  await expect(user.find('protocol-row').getByText(name)).toHaveCSS('direction', 'rtl');
 });

@@ -1,9 +1,11 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useFills } from '../theme/fills';
 import { useTheme } from '../theme/theme';
 import { radius, space, TINTS, type Tint } from '../theme/tokens';
 import { TYPE } from '../theme/typography';
 import { Icon, type IconName } from './Icon';
+import { Box } from './primitives';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -38,24 +40,25 @@ export const Callout = memo(function Callout({
   testID,
   children,
 }: Props): ReactNode {
-  const { colors, textScale } = useTheme();
+  const { textScale } = useTheme();
+  const fills = useFills();
   const { ink, soft } = TINTS[tint];
   useAnnouncement(announce ? `${title ?? ''} ${text}`.trim() : null);
   return (
-    <View testID={testID} style={[styles.callout, { backgroundColor: colors[soft] }]}>
-      <View style={styles.message} role={announce ? 'alert' : undefined}>
+    <Box testID={testID} style={[styles.callout, fills[soft]]}>
+      <Box style={styles.message} role={announce ? 'alert' : undefined}>
         <Icon name={icon} color={ink} lineHeight={TYPE.small.line * textScale} />
-        <View style={styles.words}>
+        <Box style={styles.words}>
           {title !== undefined && (
             <Text strong color={ink}>
               {title}
             </Text>
           )}
           <Text variant="small">{text}</Text>
-        </View>
-      </View>
+        </Box>
+      </Box>
       {children}
-    </View>
+    </Box>
   );
 });
 

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
 import { STACK } from '../layout/stack';
 import { makeStyles } from '../theme/theme';
 import { radius, space } from '../theme/tokens';
+import { Box, type BoxProps } from './primitives';
 
 // Not gluestack's: its components are never freed once mounted, and cards come and go with every result.
-export function Card({ flush, style, ...rest }: ViewProps & { flush?: boolean }): ReactNode {
+export function Card({ flush, style, ...rest }: BoxProps & { flush?: boolean }): ReactNode {
   const styles = useStyles();
-  return <View style={[styles.card, !flush && styles.padded, style]} {...rest} />;
+  return <Box style={[styles.card, !flush && styles.padded, style]} {...rest} />;
 }
 
 const useStyles = makeStyles((colors) => ({

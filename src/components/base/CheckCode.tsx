@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from './primitives';
 import { Text } from './Text';
 
 /** The code wraps as a whole, since it is compared character by character. */
@@ -13,14 +14,14 @@ export function CheckCode({
   variant: 'small' | 'caption';
 }): ReactNode {
   return (
-    <View style={styles.line}>
+    <Box style={styles.line}>
       <Text variant={variant} color="muted">
         {'Check code '}
       </Text>
       <Text variant={variant} strong testID={testID}>
         {code}
       </Text>
-    </View>
+    </Box>
   );
 }
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { makeStyles, useTheme } from '../theme/theme';
 import { radius, space } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
+import { Box } from './primitives';
 import { Heading, Text } from './Text';
 
 interface Props {
@@ -15,16 +15,16 @@ interface Props {
 export function EmptyState({ icon, title, text, children }: Props): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.state, { maxWidth: 340 * useTheme().textScale }]}>
-      <View style={styles.emblem}>
+    <Box style={[styles.state, { maxWidth: 340 * useTheme().textScale }]}>
+      <Box style={styles.emblem}>
         <Icon name={icon} color="accent" size={32} />
-      </View>
+      </Box>
       <Heading style={[styles.centred, styles.title]}>{title}</Heading>
       <Text variant="small" color="muted" style={styles.centred}>
         {text}
       </Text>
-      <View style={styles.actions}>{children}</View>
-    </View>
+      <Box style={styles.actions}>{children}</Box>
+    </Box>
   );
 }
 

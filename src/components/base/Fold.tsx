@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { STACK } from '../layout/stack';
 import { space } from '../theme/tokens';
 import { ListRow } from './ListRow';
+import { Box } from './primitives';
 
 interface Props {
   title: string;
@@ -18,7 +19,7 @@ export function Fold({ title, summary, needed = false, testID, children }: Props
   const [open, setOpen] = useState(needed);
   if (needed && !open) setOpen(true);
   return (
-    <View>
+    <Box>
       <ListRow
         title={title}
         detail={open ? undefined : summary}
@@ -27,12 +28,12 @@ export function Fold({ title, summary, needed = false, testID, children }: Props
         testID={testID}
       />
       {open && <FoldBody>{children}</FoldBody>}
-    </View>
+    </Box>
   );
 }
 
 export function FoldBody({ children }: { children: ReactNode }): ReactNode {
-  return <View style={styles.body}>{children}</View>;
+  return <Box style={styles.body}>{children}</Box>;
 }
 
 const styles = StyleSheet.create({

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radius, space, type ColorName } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { memoControl } from './memoControl';
+import { Box } from './primitives';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -28,7 +29,7 @@ export const ListRow = memoControl(function ListRow({
   return (
     <Touchable style={styles.row} aria-expanded={expanded} {...rest}>
       {icon && <Icon name={icon} color={color ?? 'accent'} size={20} />}
-      <View style={styles.words}>
+      <Box style={styles.words}>
         <Text strong color={color}>
           {title}
         </Text>
@@ -37,7 +38,7 @@ export const ListRow = memoControl(function ListRow({
             {detail}
           </Text>
         )}
-      </View>
+      </Box>
       <Icon name={expanded === undefined ? 'forward' : expanded ? 'collapse' : 'expand'} />
     </Touchable>
   );

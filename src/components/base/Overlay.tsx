@@ -1,11 +1,12 @@
 // The only importer of react-native-modal, which leans on an API that later React Native versions drop.
 import type { ReactNode } from 'react';
-import { Platform, ScrollView, View } from 'react-native';
+import { Platform, ScrollView } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KEYBOARD_STOP } from '../layout/ScreenFrame';
 import { makeStyles, useTheme } from '../theme/theme';
 import { radius, space } from '../theme/tokens';
+import { Box } from './primitives';
 import { Heading } from './Text';
 
 interface Props {
@@ -39,7 +40,7 @@ export function Overlay({ title, sheet, onDismiss, actions, children }: Props): 
           : [styles.middle, { marginTop: insets.top + space.lg, marginBottom: insets.bottom + space.lg }]
       }
     >
-      <View
+      <Box
         style={[
           styles.panel,
           sheet
@@ -57,7 +58,7 @@ export function Overlay({ title, sheet, onDismiss, actions, children }: Props): 
           {children}
         </ScrollView>
         {actions}
-      </View>
+      </Box>
     </Modal>
   );
 }

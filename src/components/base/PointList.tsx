@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space } from '../theme/tokens';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
+import { Box } from './primitives';
 import { Text } from './Text';
 
 export interface Point {
@@ -15,17 +16,17 @@ export function PointList({ points }: { points: Point[] }): ReactNode {
   return (
     <Card>
       {points.map(({ icon, title, text }) => (
-        <View key={title} accessible style={styles.point}>
+        <Box key={title} accessible style={styles.point}>
           <Icon name={icon} color={icon === 'alert' ? 'amber' : 'accent'} size={20} />
-          <View style={styles.words}>
+          <Box style={styles.words}>
             <Text variant="small" strong>
               {title}
             </Text>
             <Text variant="small" color="muted">
               {text}
             </Text>
-          </View>
-        </View>
+          </Box>
+        </Box>
       ))}
     </Card>
   );

@@ -1,17 +1,18 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../theme/theme';
+import { StyleSheet } from 'react-native';
+import { useFills } from '../theme/fills';
 import { radius, space, TINTS, type Tint } from '../theme/tokens';
+import { Box } from './primitives';
 import { Text } from './Text';
 
 export const Tag = memo(function Tag({ text, tint = 'accent' }: { text: string; tint?: Tint }): ReactNode {
-  const { colors } = useTheme();
+  const fills = useFills();
   return (
-    <View style={[styles.tag, { backgroundColor: colors[TINTS[tint].soft] }]}>
+    <Box style={[styles.tag, fills[TINTS[tint].soft]]}>
       <Text variant="caption" strong color={TINTS[tint].ink}>
         {text}
       </Text>
-    </View>
+    </Box>
   );
 });
 

@@ -1,11 +1,12 @@
 import { memo, type ReactNode } from 'react';
-import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+import type { TextStyle } from 'react-native';
 import { forShortLines } from '../../utils/lineBreaks';
 import { makeStyles, useTheme } from '../theme/theme';
 import type { ColorName } from '../theme/tokens';
 import { FONTS, TYPE, typeStyle, type Variant } from '../theme/typography';
+import { PlainText, type PlainTextProps } from './primitives';
 
-interface Props extends TextProps {
+interface Props extends PlainTextProps {
   variant?: Variant;
   color?: ColorName;
   strong?: boolean;
@@ -23,13 +24,13 @@ export const Text = memo(function Text({
   // Text that can be copied stays exactly as it is.
   const hinted = useTheme().room === 'tight' && typeof children === 'string' && !rest.selectable;
   return (
-    <NativeText
+    <PlainText
       maxFontSizeMultiplier={TYPE[variant].grows}
       style={[styles[variant], styles[color], strong && styles.strong, style]}
       {...rest}
     >
       {hinted ? forShortLines(children) : children}
-    </NativeText>
+    </PlainText>
   );
 });
 

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { CONFIRM_BANNER } from '../../utils/wording/protocol';
 import { Icon } from '../base/Icon';
+import { Box } from '../base/primitives';
 import { Text } from '../base/Text';
 import { makeStyles } from '../theme/theme';
 import { radius, space } from '../theme/tokens';
@@ -9,12 +9,12 @@ import { radius, space } from '../theme/tokens';
 export const ConfirmBanner = memo(function ConfirmBanner(): ReactNode {
   const styles = useStyles();
   return (
-    <View testID="confirm-banner" style={styles.banner}>
+    <Box testID="confirm-banner" style={styles.banner}>
       <Icon name="institution" color="accent" size={16} />
       <Text variant="label" color="accent">
         {CONFIRM_BANNER}
       </Text>
-    </View>
+    </Box>
   );
 });
 

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { labInWords } from '../../utils/dosing/readLab';
 import type { Adjustment, CalcResult, StopOrder } from '../../utils/dosing/result';
 import { noticeText, SEVERITY, type Severity } from '../../utils/wording/notices';
@@ -8,6 +7,7 @@ import { sourceTag } from '../../utils/wording/source';
 import { ZONE_NAMES } from '../../utils/wording/tiers';
 import { Callout } from '../base/Callout';
 import { Icon } from '../base/Icon';
+import { Box } from '../base/primitives';
 import { Text } from '../base/Text';
 import { Inline } from '../layout/Row';
 import { STACK } from '../layout/stack';
@@ -61,9 +61,9 @@ export function DoseCard({ result, idPrefix }: { result: CalcResult; idPrefix: s
   // These may fall below the fold, so the readout points to them.
   const mustRead = result.notices.some(({ kind }) => ['instruction', 'caution'].includes(SEVERITY[kind]));
   return (
-    <View testID={`${idPrefix}-result`} style={styles.result}>
+    <Box testID={`${idPrefix}-result`} style={styles.result}>
       {notices('danger')}
-      <View style={styles.readout}>
+      <Box style={styles.readout}>
         {result.kind !== 'start' && <LabBand result={result} />}
         <Inline spread accessible style={styles.head}>
           <Text variant="caption" color="onReadoutMuted" testID={`${idPrefix}-source-name`}>
@@ -81,11 +81,11 @@ export function DoseCard({ result, idPrefix }: { result: CalcResult; idPrefix: s
         <Text variant="small" color="onReadout" style={styles.foot}>
           {inputsInWords(result).join('\n')}
         </Text>
-      </View>
+      </Box>
       {notices('instruction')}
       {notices('caution')}
       {notices('info')}
-    </View>
+    </Box>
   );
 }
 

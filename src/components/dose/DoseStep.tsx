@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { keepUnitsAttached } from '../../utils/lineBreaks';
 import type { Step } from '../../utils/wording/result';
 import { Icon } from '../base/Icon';
+import { Box } from '../base/primitives';
 import { Text } from '../base/Text';
 import { Inline } from '../layout/Row';
 import { STACK } from '../layout/stack';
@@ -15,7 +15,7 @@ export function DoseStep({ step, testID }: { step: Step; testID: string }): Reac
   const { narrow } = useTheme();
   if (step.kind === 'stop') {
     return (
-      <View accessible testID={testID} style={[styles.step, styles.stop]}>
+      <Box accessible testID={testID} style={[styles.step, styles.stop]}>
         <Icon name="stop" color="onReadoutAlarm" size={36} />
         <Text variant="title" color="onReadoutAlarm">
           {step.label}
@@ -23,7 +23,7 @@ export function DoseStep({ step, testID }: { step: Step; testID: string }): Reac
         <Text variant="small" color="onReadout">
           {step.text}
         </Text>
-      </View>
+      </Box>
     );
   }
   const isHold = step.id === 'hold';
@@ -45,7 +45,7 @@ export function DoseStep({ step, testID }: { step: Step; testID: string }): Reac
   const details = step.details.join('\n');
   const color = isHold ? 'onReadoutAlarm' : 'onReadout';
   return (
-    <View accessible style={[styles.step, styles.figure]}>
+    <Box accessible style={[styles.step, styles.figure]}>
       {label}
       <Inline spread testID={testID}>
         <Text variant="figure" color={color}>
@@ -65,7 +65,7 @@ export function DoseStep({ step, testID }: { step: Step; testID: string }): Reac
           {narrow ? keepUnitsAttached(details) : details}
         </Text>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Box } from '../base/primitives';
 import { Text } from '../base/Text';
 import { makeStyles } from '../theme/theme';
 import { radius, space } from '../theme/tokens';
@@ -7,12 +7,12 @@ import { radius, space } from '../theme/tokens';
 export function EmptyReadout({ text }: { text: string }): ReactNode {
   const styles = useStyles();
   return (
-    <View accessible testID="no-dose" style={styles.readout}>
+    <Box accessible testID="no-dose" style={styles.readout}>
       <Text variant="heading">No dose yet</Text>
       <Text variant="small" color="muted">
         {text}
       </Text>
-    </View>
+    </Box>
   );
 }
 

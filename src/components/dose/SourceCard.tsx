@@ -1,10 +1,10 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
 import type { Source } from '../../utils/protocol/source';
 import { reviewStatus, sourceLines, sourceTag } from '../../utils/wording/source';
 import { Button } from '../base/Button';
 import { Card } from '../base/Card';
 import { CheckCode } from '../base/CheckCode';
+import { Box } from '../base/primitives';
 import { Tag } from '../base/Tag';
 import { Text } from '../base/Text';
 import { Inline } from '../layout/Row';
@@ -31,9 +31,9 @@ const Contents = memo(function Contents({ source, onViewTable }: Props): ReactNo
         {sourceLines(source).join('\n')}
       </Text>
       <Inline>
-        <View style={{ flexGrow: 1, flexBasis: 100 * textScale }}>
+        <Box style={{ flexGrow: 1, flexBasis: 100 * textScale }}>
           <CheckCode variant="small" code={source.checkCode} testID="check-code" />
-        </View>
+        </Box>
         {onViewTable && (
           <Button
             label="View table"

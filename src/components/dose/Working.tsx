@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import type { WorkingLine } from '../../utils/dosing/result';
 import { Card } from '../base/Card';
 import { Fold } from '../base/Fold';
+import { Box } from '../base/primitives';
 import { Text } from '../base/Text';
 
 export function Working({ lines, idPrefix }: { lines: WorkingLine[]; idPrefix: string }): ReactNode {
@@ -14,12 +14,12 @@ export function Working({ lines, idPrefix }: { lines: WorkingLine[]; idPrefix: s
         testID={`${idPrefix}-show-working`}
       >
         {lines.map(({ label, text }, index) => (
-          <View key={index} accessible>
+          <Box key={index} accessible>
             <Text variant="label" color="muted">
               {label}
             </Text>
             <Text>{text}</Text>
-          </View>
+          </Box>
         ))}
       </Fold>
     </Card>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '../base/primitives';
 import { RowCard } from '../base/RowCard';
 import { PickerField } from '../fields/PickerField';
 import { TextField } from '../fields/TextField';
@@ -16,7 +17,7 @@ export const StartSection = memoSection(function StartSection(props: SectionProp
   return (
     <Section title="Starting dose">
       <RowCard>
-        <View style={styles.amounts}>
+        <Box style={styles.amounts}>
           <Row basis={140}>
             <PickerField
               {...bindDraft(props, 'initialBolus')}
@@ -34,7 +35,7 @@ export const StartSection = memoSection(function StartSection(props: SectionProp
               onPick={(initialInfusionUnit) => edit((current) => ({ ...current, initialInfusionUnit }))}
             />
           </Row>
-        </View>
+        </Box>
         <DraftFold
           {...props}
           title="Caps and first check"

@@ -10,6 +10,7 @@ import { Callout } from '../base/Callout';
 import { ConfirmDialog } from '../base/ConfirmDialog';
 import { FoldBody } from '../base/Fold';
 import { Icon } from '../base/Icon';
+import { Box } from '../base/primitives';
 import { Touchable } from '../base/Touchable';
 import { useReveal } from '../layout/reveal';
 import { Row } from '../layout/Row';
@@ -60,7 +61,7 @@ export const TierCard = memo(function TierCard({
         onPress={() => onOpen(open ? null : tier.id)}
         style={styles.head}
       >
-        <View style={[styles.edge, { backgroundColor: colors[zoneLook(zone).fill] }]} />
+        <Box style={[styles.edge, { backgroundColor: colors[zoneLook(zone).fill] }]} />
         <TierSummary draft={tier} issues={open ? [] : feedback.issues} />
         <Icon name={open ? 'collapse' : 'expand'} />
       </Touchable>

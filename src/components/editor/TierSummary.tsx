@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { TierDraft } from '../../utils/draft/draft';
 import { hasReadableBounds, readTierDraft } from '../../utils/draft/readTierDraft';
 import { keepUnitsAttached } from '../../utils/lineBreaks';
@@ -7,6 +7,7 @@ import type { Issue, TierField } from '../../utils/protocol/issues';
 import { printedBounds } from '../../utils/wording/bounds';
 import { TIER_FIELD_LABELS } from '../../utils/wording/fields';
 import { tierOrders, tierRemark } from '../../utils/wording/tiers';
+import { Box } from '../base/primitives';
 import { Text } from '../base/Text';
 
 /** A tier in one line, with its remarks and whatever is wrong with it. */
@@ -14,7 +15,7 @@ export function TierSummary({ draft, issues }: { draft: TierDraft; issues: Issue
   const { tier } = readTierDraft(draft);
   const remark = keepUnitsAttached(tierRemark(tier));
   return (
-    <View style={styles.summary}>
+    <Box style={styles.summary}>
       <Text strong>{hasReadableBounds(tier) ? printedBounds(tier) : 'Bounds not set'}</Text>
       <Text variant="small" color="muted">
         {keepUnitsAttached(tierOrders(tier))}
@@ -29,7 +30,7 @@ export function TierSummary({ draft, issues }: { draft: TierDraft; issues: Issue
           {`${TIER_FIELD_LABELS[field as TierField]}: ${message}`}
         </Text>
       ))}
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Icon } from '../base/Icon';
 import { memoControl } from '../base/memoControl';
+import { Box } from '../base/primitives';
 import { Text } from '../base/Text';
 import { Touchable } from '../base/Touchable';
 import { makeStyles } from '../theme/theme';
@@ -31,17 +31,17 @@ export const Checkbox = memoControl(function Checkbox({
       onPress={() => onChange(!checked)}
       style={styles.row}
     >
-      <View style={[styles.box, checked && styles.checked]}>
+      <Box style={[styles.box, checked && styles.checked]}>
         {checked && <Icon name="check" color="onAccent" size={16} />}
-      </View>
-      <View style={styles.words}>
+      </Box>
+      <Box style={styles.words}>
         <Text>{label}</Text>
         {hint !== undefined && (
           <Text variant="caption" color="muted">
             {hint}
           </Text>
         )}
-      </View>
+      </Box>
     </Touchable>
   );
 });

@@ -2,7 +2,8 @@
 // Calling its focus() instead would lean on React Native's legacy UIManager. iOS has its own file.
 import { Picker } from '@react-native-picker/picker';
 import { useState, type ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
+import { Box } from '../base/primitives';
 import { useLaunched } from '../layout/launch';
 import { useAfterPaint } from '../layout/useAfterPaint';
 import { makeStyles } from '../theme/theme';
@@ -49,10 +50,10 @@ export function PickerControl<Value extends string>({
   const fits = useAfterPaint(true, picker.choices.length <= SHORT_LIST);
   const mounted = useLaunched() && fits;
   return (
-    <View style={[style, focused && fieldStyles.focused]}>
+    <Box style={[style, focused && fieldStyles.focused]}>
       {children}
       {mounted && <UnseenPicker {...picker} onFocusChange={setFocused} />}
-    </View>
+    </Box>
   );
 }
 

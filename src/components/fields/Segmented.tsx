@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { memoControl } from '../base/memoControl';
+import { Box } from '../base/primitives';
 import { Text } from '../base/Text';
 import { Touchable } from '../base/Touchable';
 import { makeStyles, useTheme } from '../theme/theme';
@@ -21,7 +21,7 @@ export const Segmented = memoControl(function Segmented<Value extends string>({
   const styles = useStyles();
   return (
     <FieldFrame {...frame}>
-      <View
+      <Box
         role="radiogroup"
         aria-label={frame.label}
         style={[fieldStyles.box, styles.group, frame.error !== undefined && fieldStyles.invalid]}
@@ -43,7 +43,7 @@ export const Segmented = memoControl(function Segmented<Value extends string>({
             </Touchable>
           );
         })}
-      </View>
+      </Box>
     </FieldFrame>
   );
 });

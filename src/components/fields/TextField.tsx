@@ -7,8 +7,9 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { Platform, TextInput, View, type TextInputProps, type ViewProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { memoControl } from '../base/memoControl';
+import { Box, type BoxProps } from '../base/primitives';
 import { Text } from '../base/Text';
 import { makeStyles, useTheme } from '../theme/theme';
 import { CONTROL_HEIGHT, space } from '../theme/tokens';
@@ -16,12 +17,12 @@ import { FONTS, TYPE, typeStyle } from '../theme/typography';
 import { FieldFrame, useFieldStyles, type FieldProps } from './FieldFrame';
 
 export interface InputParts {
-  Box: ComponentType<ViewProps & { isInvalid?: boolean }>;
+  Outline: ComponentType<BoxProps & { isInvalid?: boolean }>;
   Entry: ComponentType<TextInputProps & { ref?: Ref<TextInput> }>;
 }
 
 const LINES_HEIGHT = 112;
-const PLAIN_INPUT: InputParts = { Box: View, Entry: TextInput };
+const PLAIN_INPUT: InputParts = { Outline: Box, Entry: TextInput };
 
 export interface Focusable {
   focus: () => void;
@@ -51,7 +52,7 @@ export const TextField = memoControl(function TextField({
   value,
   onChangeText,
   words,
-  parts: { Box, Entry } = PLAIN_INPUT,
+  parts: { Outline, Entry } = PLAIN_INPUT,
   unit,
   unitName,
   sign,
@@ -80,7 +81,7 @@ export const TextField = memoControl(function TextField({
 
   return (
     <FieldFrame {...frame}>
-      <Box
+      <Outline
         isInvalid={invalid}
         style={[fieldStyles.box, focused && fieldStyles.focused, invalid && fieldStyles.invalid]}
       >
@@ -142,7 +143,7 @@ export const TextField = memoControl(function TextField({
         ) : (
           unit
         )}
-      </Box>
+      </Outline>
     </FieldFrame>
   );
 });

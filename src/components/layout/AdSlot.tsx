@@ -1,6 +1,7 @@
 import { useCallback, useState, type ComponentType, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '../base/primitives';
 import { Text } from '../base/Text';
 import { space } from '../theme/tokens';
 
@@ -15,12 +16,12 @@ export function AdSlot({
   if (!Banner || unavailable) return null;
   return (
     <ErrorBoundary fallback={null}>
-      <View testID="ad-slot" style={styles.slot}>
+      <Box testID="ad-slot" style={styles.slot}>
         <Text variant="caption" color="muted">
           Advertisement
         </Text>
         <Banner onUnavailable={collapse} />
-      </View>
+      </Box>
     </ErrorBoundary>
   );
 }

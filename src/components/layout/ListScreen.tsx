@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
-import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
+import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
+import { Box } from '../base/primitives';
 import { space } from '../theme/tokens';
 import { columnStyle, KEYBOARD_STOP, ScreenFrame, type FrameProps } from './ScreenFrame';
 import { CONTENT_PADDING } from './Scroller';
 
 /** Not a `gap`: when the edge of a list's window falls in one, the list finds no row there and draws them all. */
 function Separator(): ReactNode {
-  return <View style={styles.separated} />;
+  return <Box style={styles.separated} />;
 }
 
 /** A screen whose rows are drawn only as they come near the view. */

@@ -1,5 +1,6 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box, type BoxProps } from '../base/primitives';
 import { useTheme } from '../theme/theme';
 import { space } from '../theme/tokens';
 import { STACK } from './stack';
@@ -9,19 +10,19 @@ export function Row({ basis = 120, children }: { basis?: number; children: React
   const { textScale } = useTheme();
   const cell = [styles.cell, { flexBasis: basis * textScale }];
   return (
-    <View style={styles.row}>
-      {Children.map(children, (child) => child && <View style={cell}>{child}</View>)}
-    </View>
+    <Box style={styles.row}>
+      {Children.map(children, (child) => child && <Box style={cell}>{child}</Box>)}
+    </Box>
   );
 }
 
 /** Items at their own width, which wrap. With `spread` they stand at both ends. */
-export function Inline({ spread, style, ...rest }: ViewProps & { spread?: boolean }): ReactNode {
-  return <View style={[styles.inline, spread && styles.spread, style]} {...rest} />;
+export function Inline({ spread, style, ...rest }: BoxProps & { spread?: boolean }): ReactNode {
+  return <Box style={[styles.inline, spread && styles.spread, style]} {...rest} />;
 }
 
-export function Column({ style, ...rest }: ViewProps): ReactNode {
-  return <View style={[styles.column, style]} {...rest} />;
+export function Column({ style, ...rest }: BoxProps): ReactNode {
+  return <Box style={[styles.column, style]} {...rest} />;
 }
 
 const styles = StyleSheet.create({

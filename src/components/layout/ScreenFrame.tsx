@@ -4,13 +4,13 @@ import {
   Platform,
   ScrollView,
   StyleSheet,
-  View,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../base/Button';
 import { Callout, type Message } from '../base/Callout';
+import { Box } from '../base/primitives';
 import { Heading } from '../base/Text';
 import { useTheme } from '../theme/theme';
 import { space } from '../theme/tokens';
@@ -59,17 +59,17 @@ export function ScreenFrame({
   return (
     // Edge to edge, Android no longer resizes the window for the keyboard. On iOS the scroll view makes room.
     <KeyboardAvoidingView behavior="padding" enabled={Platform.OS === 'android'} style={styles.fill}>
-      <View role="main" testID="screen" style={[styles.fill, padding, { backgroundColor: colors.ground }]}>
+      <Box role="main" testID="screen" style={[styles.fill, padding, { backgroundColor: colors.ground }]}>
         {title !== undefined && (
           <Inline spread style={[columnStyle(wide), styles.header]}>
-            <View style={[styles.lead, onBack && styles.leadWithBack]}>
+            <Box style={[styles.lead, onBack && styles.leadWithBack]}>
               {onBack && (
                 <IconButton icon="back" label="Back" color="accent" onPress={onBack} testID="back" />
               )}
               <Heading level={1} variant="title">
                 {title}
               </Heading>
-            </View>
+            </Box>
             {action}
           </Inline>
         )}
@@ -83,7 +83,7 @@ export function ScreenFrame({
           </ScrollView>
         )}
         {children}
-      </View>
+      </Box>
     </KeyboardAvoidingView>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '../base/primitives';
 import { useTheme } from '../theme/theme';
 import { space } from '../theme/tokens';
 import { columnStyle, ScreenFrame, WIDE_COLUMN, type FrameProps } from './ScreenFrame';
@@ -14,7 +15,7 @@ export function SplitScreen({
   const beside = useTheme().room === 'double';
   return (
     <ScreenFrame wide {...frame}>
-      <View style={styles.panes}>
+      <Box style={styles.panes}>
         <Scroller style={styles.pane} column={[columnStyle(true), beside && styles.first]}>
           {children}
           {!beside && aside}
@@ -24,7 +25,7 @@ export function SplitScreen({
             {aside}
           </Scroller>
         )}
-      </View>
+      </Box>
     </ScreenFrame>
   );
 }

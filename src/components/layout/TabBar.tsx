@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../base/Icon';
+import { Box } from '../base/primitives';
 import { Text } from '../base/Text';
 import { Touchable } from '../base/Touchable';
 import { makeStyles } from '../theme/theme';
@@ -20,8 +20,8 @@ export function TabBar({ tabs }: { tabs: Tab[] }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <View role="navigation" testID="tab-bar" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={styles.tabs}>
+    <Box role="navigation" testID="tab-bar" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <Box role="tablist" style={styles.tabs}>
         {tabs.map(({ id, label, selected, badge, onPress }) => (
           <Touchable
             key={id}
@@ -32,17 +32,17 @@ export function TabBar({ tabs }: { tabs: Tab[] }): ReactNode {
             onPress={onPress}
             style={styles.tab}
           >
-            <View style={[styles.pill, selected && styles.selected]}>
+            <Box style={[styles.pill, selected && styles.selected]}>
               <Icon name={id} size={22} color={selected ? 'accent' : 'muted'} />
-              {badge !== undefined && <View style={styles.badge} />}
-            </View>
+              {badge !== undefined && <Box style={styles.badge} />}
+            </Box>
             <Text variant="tab" color={selected ? 'accent' : 'muted'}>
               {label}
             </Text>
           </Touchable>
         ))}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

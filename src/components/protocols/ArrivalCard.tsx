@@ -1,5 +1,4 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
 import type { Arrival, Resolution } from '../../utils/exchange/importPlan';
 import { formatDateTime } from '../../utils/format';
 import { checkCodeOf } from '../../utils/protocol/checkCode';
@@ -7,6 +6,7 @@ import type { Protocol } from '../../utils/protocol/schema';
 import { Callout } from '../base/Callout';
 import { Card } from '../base/Card';
 import { FactList } from '../base/FactList';
+import { Box } from '../base/primitives';
 import { Heading, Text } from '../base/Text';
 import { choicesOf } from '../fields/choice';
 import { Segmented } from '../fields/Segmented';
@@ -42,7 +42,7 @@ export const ArrivalCard = memo(function ArrivalCard({ arrival, resolution, onRe
             { label: 'Last edit and check code', before: edition(arrival.stored), after: edition(protocol) },
             ...arrival.changes,
           ].map(({ label, before, after }) => (
-            <View key={label} testID="import-change">
+            <Box key={label} testID="import-change">
               <Text variant="label" color="accent">
                 {label}
               </Text>
@@ -53,7 +53,7 @@ export const ArrivalCard = memo(function ArrivalCard({ arrival, resolution, onRe
                   { label: 'In the file', value: after },
                 ]}
               />
-            </View>
+            </Box>
           ))}
           <Segmented
             label="On import"

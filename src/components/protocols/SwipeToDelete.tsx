@@ -1,7 +1,7 @@
 import { useRef, type ReactNode } from 'react';
-import { View } from 'react-native';
 import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Icon } from '../base/Icon';
+import { Box } from '../base/primitives';
 import { makeStyles } from '../theme/theme';
 import { radius } from '../theme/tokens';
 
@@ -25,9 +25,9 @@ export function SwipeToDelete({ onDelete, onSwiping, children }: Props): ReactNo
       onSwipeableOpen={() => swipeable.current?.close()}
       onSwipeableClose={() => onSwiping(false)}
       renderRightActions={() => (
-        <View style={styles.action}>
+        <Box style={styles.action}>
           <Icon name="delete" color="onAccent" size={22} />
-        </View>
+        </Box>
       )}
     >
       {children}

@@ -1,43 +1,54 @@
 import { memo, useMemo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { keepUnitsAttached } from '../../utils/lineBreaks';
 import type { Protocol } from '../../utils/protocol/schema';
 import { EMPTY_CELL, tableOf, type Heading, type TableRow } from '../../utils/wording/table';
 import { Card } from '../base/Card';
+import { Box } from '../base/primitives';
 import { Text } from '../base/Text';
+import { useFills } from '../theme/fills';
 import { makeStyles, useTheme } from '../theme/theme';
 import { space } from '../theme/tokens';
 import { zoneLook } from './zoneLook';
 
 interface RowProps {
   row: TableRow;
-  /** Each column's share of the width. */
-  shares: number[];
+  headings: Heading[];
   matched: boolean;
 }
 
-const SHARES: Record<string, number> = { Bolus: 1.05, Hold: 0.7, Change: 1.2, Recheck: 1.1 };
-const BOUNDS_SHARE = 1.45;
-const shareOf = (title: string): number => SHARES[title] ?? BOUNDS_SHARE;
+const { bounds: BOUNDS_COLUMN, ...ORDER_COLUMNS } = StyleSheet.create({
+  bounds: { flex: 1.45 },
+  Bolus: { flex: 1.05, textAlign: 'center' },
+  Hold: { flex: 0.7, textAlign: 'center' },
+  Change: { flex: 1.2, textAlign: 'center' },
+  Recheck: { flex: 1.1, textAlign: 'center' },
+});
+
+function columnUnder({ title }: Heading): { flex: number } {
+  return ORDER_COLUMNS[title as keyof typeof ORDER_COLUMNS] ?? BOUNDS_COLUMN;
+}
 
 const Row = memo(
-  function Row({ row, shares, matched }: RowProps): ReactNode {
-    const { colors, room } = useTheme();
+  function Row({ row, headings, matched }: RowProps): ReactNode {
+    const { room } = useTheme();
+    const fills = useFills();
     const styles = useStyles();
     const look = zoneLook(row.zone);
     const stacked = room === 'tight';
+    const columns = headings.slice(1).map(columnUnder);
     const flag = matched ? 'This result' : row.zone === 'within' && 'Target';
     return (
-      <View
+      <Box
         accessible
         role="listitem"
         aria-label={matched ? `This result’s row. ${row.sentence}` : row.sentence}
         testID={matched ? 'matched-row' : 'table-row'}
-        style={[styles.row, matched && { backgroundColor: colors[look.soft] }]}
+        style={[styles.row, matched && fills[look.soft]]}
       >
-        <View style={[styles.edge, { backgroundColor: colors[look.fill] }]} />
-        <View style={!stacked && styles.cells}>
-          <View style={!stacked && { flex: shares[0] }}>
+        <Box style={[styles.edge, fills[look.fill]]} />
+        <Box style={!stacked && styles.cells}>
+          <Box style={!stacked && BOUNDS_COLUMN}>
             <Text variant="small" strong>
               {row.bounds}
             </Text>
@@ -46,7 +57,7 @@ const Row = memo(
                 {flag}
               </Text>
             )}
-          </View>
+          </Box>
           {row.cells && !stacked ? (
             row.cells.map((cell, index) => (
               <Text
@@ -54,7 +65,7 @@ const Row = memo(
                 variant={cell.length > 6 ? 'caption' : 'small'}
                 strong={matched}
                 color={cell === EMPTY_CELL ? 'muted' : 'ink'}
-                style={[styles.centred, { flex: shares[index + 1] }]}
+                style={columns[index]}
               >
                 {cell}
               </Text>
@@ -64,24 +75,25 @@ const Row = memo(
               variant="small"
               strong={!row.cells}
               color={row.cells ? 'ink' : 'red'}
-              style={
-                !stacked && [styles.centred, { flex: shares.slice(1).reduce((sum, share) => sum + share) }]
-              }
+              style={!stacked && [styles.centred, { flex: columns.reduce((sum, { flex }) => sum + flex, 0) }]}
             >
               {keepUnitsAttached(row.orders)}
             </Text>
           )}
-        </View>
+        </Box>
         {row.remark !== '' && (
           <Text variant="caption" color="muted">
             {keepUnitsAttached(row.remark)}
           </Text>
         )}
-      </View>
+      </Box>
     );
   },
   // The editor rebuilds every row at each keystroke, and at most one of them has changed.
-  (before, after) => JSON.stringify(before) === JSON.stringify(after),
+  (before, after) =>
+    before.row === after.row
+      ? before.matched === after.matched
+      : JSON.stringify(before) === JSON.stringify(after),
 );
 
 interface Props {
@@ -94,21 +106,16 @@ const Head = memo(function Head({ headings }: { headings: Heading[] }): ReactNod
   const styles = useStyles();
   const stacked = useTheme().room === 'tight';
   return (
-    <View aria-hidden style={[styles.cells, styles.head]}>
-      {headings.slice(0, stacked ? 1 : undefined).map(({ title, unit }, index) => (
-        <Text
-          key={title}
-          variant="caption"
-          color="muted"
-          style={[{ flex: shareOf(title) }, index > 0 && styles.centred]}
-        >
+    <Box aria-hidden style={[styles.cells, styles.head]}>
+      {headings.slice(0, stacked ? 1 : undefined).map((heading) => (
+        <Text key={heading.title} variant="caption" color="muted" style={columnUnder(heading)}>
           <Text variant="caption" strong>
-            {title}
+            {heading.title}
           </Text>
-          {unit && `\n${unit}`}
+          {heading.unit && `\n${heading.unit}`}
         </Text>
       ))}
-    </View>
+    </Box>
   );
 });
 
@@ -119,15 +126,14 @@ export const NomogramTable = memo(function NomogramTable({
   testID,
 }: Props): ReactNode {
   const { headings, rows } = useMemo(() => tableOf(protocol), [protocol]);
-  const shares = headings.map(({ title }) => shareOf(title));
   return (
     <Card flush testID={testID} style={useStyles().table}>
       <Head headings={headings} />
-      <View role="list" aria-label="Nomogram table">
+      <Box role="list" aria-label="Nomogram table">
         {rows.map((row) => (
-          <Row key={row.id} row={row} shares={shares} matched={row.id === matchedTierId} />
+          <Row key={row.id} row={row} headings={headings} matched={row.id === matchedTierId} />
         ))}
-      </View>
+      </Box>
     </Card>
   );
 });

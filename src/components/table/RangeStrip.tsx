@@ -1,5 +1,5 @@
 import { memo, useMemo, type ReactNode } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import type { ViewStyle } from 'react-native';
 import { present } from '../../utils/collections';
 import { labInWords } from '../../utils/dosing/readLab';
 import type { LabReading } from '../../utils/dosing/result';
@@ -8,6 +8,7 @@ import { withLabUnit } from '../../utils/labs';
 import type { Protocol } from '../../utils/protocol/schema';
 import { stripOf, type Stretch, type Strip } from '../../utils/protocol/strip';
 import { signInWords } from '../../utils/wording/bounds';
+import { Box } from '../base/primitives';
 import { Text } from '../base/Text';
 import { makeStyles, useTheme } from '../theme/theme';
 import { space, type ColorName } from '../theme/tokens';
@@ -27,13 +28,13 @@ function across({ from, to }: Stretch): ViewStyle {
 function Label({ at, text, color }: { at: number; text: string; color: ColorName }): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.labelLine}>
-      <View style={{ flexGrow: at * 100 }} />
+    <Box style={styles.labelLine}>
+      <Box style={{ flexGrow: at * 100 }} />
       <Text variant="label" color={color}>
         {text}
       </Text>
-      <View style={{ flexGrow: (1 - at) * 100 }} />
-    </View>
+      <Box style={{ flexGrow: (1 - at) * 100 }} />
+    </Box>
   );
 }
 
@@ -43,7 +44,7 @@ const Bars = memo(function Bars({ bars, faults }: Pick<Strip, 'bars' | 'faults'>
   return (
     <>
       {bars.map((bar) => (
-        <View
+        <Box
           key={bar.id}
           style={[
             styles.bar,
@@ -56,7 +57,7 @@ const Bars = memo(function Bars({ bars, faults }: Pick<Strip, 'bars' | 'faults'>
         />
       ))}
       {faults.map((fault) => (
-        <View key={fault.id} style={[styles.fault, across(fault)]} />
+        <Box key={fault.id} style={[styles.fault, across(fault)]} />
       ))}
     </>
   );
@@ -81,19 +82,19 @@ export const RangeStrip = memo(function RangeStrip({
     ...faults.map((fault) => fault.kind),
   ]);
   return (
-    <View accessible role="img" aria-label={description.join('. ')} testID="range-strip" style={styles.strip}>
+    <Box accessible role="img" aria-label={description.join('. ')} testID="range-strip" style={styles.strip}>
       {lab && marker !== undefined && (
         <Label at={marker} text={signInWords(lab.sign, formatNumber(lab.value))} color="ink" />
       )}
       {faults.slice(0, 3).map((fault) => (
         <Label key={fault.id} at={(fault.from + fault.to) / 2} text={capitalize(fault.kind)} color="red" />
       ))}
-      <View style={styles.bars}>
+      <Box style={styles.bars}>
         <Bars bars={bars} faults={faults} />
-        {marker !== undefined && <View style={[styles.marker, { left: `${marker * 100}%` }]} />}
-      </View>
+        {marker !== undefined && <Box style={[styles.marker, { left: `${marker * 100}%` }]} />}
+      </Box>
       {target && <Label at={(target.from + target.to) / 2} text={targetText} color="green" />}
-    </View>
+    </Box>
   );
 });
 

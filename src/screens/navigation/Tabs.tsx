@@ -1,7 +1,8 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer, useIsFocused } from '@react-navigation/native';
 import { memo, Suspense, useMemo, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
+import { Box } from '../../components/base/primitives';
 import { TabBar } from '../../components/layout/TabBar';
 import { useTheme } from '../../components/theme/theme';
 import { capitalize } from '../../utils/format';
@@ -18,7 +19,7 @@ function TabContent({ keep, children }: PropsWithChildren<{ keep: boolean }>): R
   if (!keep) return inFront ? children : null;
   // A browser would leave the hidden tab's controls in the tab order.
   return (
-    <View style={{ flex: 1, display: inFront || Platform.OS !== 'web' ? 'flex' : 'none' }}>{children}</View>
+    <Box style={{ flex: 1, display: inFront || Platform.OS !== 'web' ? 'flex' : 'none' }}>{children}</Box>
   );
 }
 

@@ -1,0 +1,7 @@
+// The package ships no TypeScript types.
+declare module 'react-native-web' {
+  export function unstable_createElement(
+    tag: string,
+    props: object,
+  ): import('react').ReactElement<import('react').HTMLAttributes<HTMLElement>>;
+}
