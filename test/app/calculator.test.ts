@@ -81,10 +81,25 @@ test('a protocol of another lab type clears the lab value', async () => {
   expect([valueOf('adjust-lab'), valueOf('adjust-weight')]).toEqual(['', '80']);
 });
 
+test('“Adjust from this dose” goes with its dose, and carries the rate on screen', async () => {
+  await user.open();
+  await user.type('calculate-weight', '80');
+  await wait(1);
+  user.sees('adjust-from-dose', 'Adjust from this dose');
+  await user.type('calculate-weight', '2');
+  user.lacks('adjust-from-dose');
+  await user.type('calculate-weight', '20');
+  await wait(1);
+  await user.type('calculate-weight', '200');
+  await user.tap('adjust-from-dose');
+  expect(valueOf('adjust-current-rate')).toBe('3600');
+});
+
 test('Adjust does not fall back to another protocol from a starting dose alone', async () => {
   await user.open();
   await user.pick('calculate-protocol', 'start-acs');
   await user.type('calculate-weight', '80');
+  await wait(1);
   user.lacks('adjust-from-dose');
   await user.tap('tab-adjust');
   user.sees('no-dose', 'ACS/Post-MI gives a starting dose only');

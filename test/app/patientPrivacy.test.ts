@@ -49,6 +49,7 @@ test('patient values reach no storage, log, navigation state or autofill', async
   const writes = ['multiSet', 'multiRemove'].map((method) => jest.spyOn(user.services.storage, method));
   const logs = ['log', 'info', 'debug', 'warn', 'error'].map((method) => jest.spyOn(console, method));
   await user.type('calculate-weight', '83.7');
+  await wait(1);
   await user.tap('adjust-from-dose');
   await adjust(user, { lab: '41.3' });
   user.sees('adjust-rate', '1,700');

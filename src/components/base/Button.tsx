@@ -3,6 +3,7 @@ import { makeStyles } from '../theme/theme';
 import { CONTROL_HEIGHT, radius, space, TOUCH, type ColorName } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { memoControl } from './memoControl';
+import { Box } from './primitives';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -43,6 +44,11 @@ export const Button = memoControl(function Button({
     </Touchable>
   );
 });
+
+/** Keeps a button's place, so that nothing moves when it arrives. */
+export function ButtonSpace(): ReactNode {
+  return <Box style={useStyles().button} />;
+}
 
 export const IconButton = memoControl(function IconButton({
   icon,

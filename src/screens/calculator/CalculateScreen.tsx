@@ -1,5 +1,5 @@
 import { useCallback, type ReactNode } from 'react';
-import { Button } from '../../components/base/Button';
+import { Button, ButtonSpace } from '../../components/base/Button';
 import { Recount } from '../../components/dose/Recount';
 import { ProtocolBrief } from '../../components/dose/ProtocolBrief';
 import { SourceCard } from '../../components/dose/SourceCard';
@@ -32,12 +32,14 @@ export function CalculateScreen({ navigation }: ScreenProps<'Calculate'>): React
     return (
       <>
         {rate && (
-          <Button
-            label="Adjust from this dose"
-            icon="next"
-            onPress={() => adjustFrom(rate)}
-            testID="adjust-from-dose"
-          />
+          <Afterwards meanwhile={<ButtonSpace />}>
+            <Button
+              label="Adjust from this dose"
+              icon="next"
+              onPress={() => adjustFrom(rate)}
+              testID="adjust-from-dose"
+            />
+          </Afterwards>
         )}
         <SourceCard
           source={result?.source ?? sourceOf(protocol)}
