@@ -1,4 +1,4 @@
-import { Children, type ReactNode } from 'react';
+import { Children, useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Box, type BoxProps } from '../base/primitives';
 import { useTheme } from '../theme/theme';
@@ -8,7 +8,7 @@ import { STACK } from './stack';
 /** Equal columns, which stack once each would be narrower than `basis` at the user's text size. */
 export function Row({ basis = 120, children }: { basis?: number; children: ReactNode }): ReactNode {
   const { textScale } = useTheme();
-  const cell = [styles.cell, { flexBasis: basis * textScale }];
+  const cell = useMemo(() => [styles.cell, { flexBasis: basis * textScale }], [basis, textScale]);
   return (
     <Box style={styles.row}>
       {Children.map(children, (child) => child && <Box style={cell}>{child}</Box>)}

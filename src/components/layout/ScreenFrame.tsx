@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Platform,
@@ -50,16 +50,20 @@ export function ScreenFrame({
 }: FrameProps & { children: ReactNode }): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const padding = {
-    paddingTop: insets.top,
-    paddingLeft: insets.left,
-    paddingRight: insets.right,
-    paddingBottom: standalone ? insets.bottom : 0,
-  };
+  const ground = useMemo(
+    () => ({
+      backgroundColor: colors.ground,
+      paddingTop: insets.top,
+      paddingLeft: insets.left,
+      paddingRight: insets.right,
+      paddingBottom: standalone ? insets.bottom : 0,
+    }),
+    [colors, insets, standalone],
+  );
   return (
     // Edge to edge, Android no longer resizes the window for the keyboard. On iOS the scroll view makes room.
     <KeyboardAvoidingView behavior="padding" enabled={Platform.OS === 'android'} style={styles.fill}>
-      <Box role="main" testID="screen" style={[styles.fill, padding, { backgroundColor: colors.ground }]}>
+      <Box role="main" testID="screen" style={[styles.fill, ground]}>
         {title !== undefined && (
           <Inline spread style={[columnStyle(wide), styles.header]}>
             <Box style={[styles.lead, onBack && styles.leadWithBack]}>
