@@ -65,3 +65,12 @@ test('unsaved edits are neither shared nor printed', async () => {
   user.sees('screen-message', 'Save your edits first');
   expect([...user.services.files.share.mock.calls, ...user.services.files.print.mock.calls]).toEqual([]);
 });
+
+test('an open tier’s summary follows what is typed', async () => {
+  await openEditor();
+  await user.tap('tier-summary');
+  user.sees('tier-summary', 'Bolus 80');
+  await user.type('tier-bolus', '60');
+  await wait(1);
+  user.sees('tier-summary', 'Bolus 60');
+});

@@ -1,5 +1,5 @@
 import { memo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { TierDraft } from '../../utils/draft/draft';
 import { keptAsNote, withTierChange, withTiers } from '../../utils/draft/editDraft';
 import type { Feedback } from '../../utils/draft/feedback';
@@ -9,20 +9,16 @@ import { Button } from '../base/Button';
 import { Callout } from '../base/Callout';
 import { ConfirmDialog } from '../base/ConfirmDialog';
 import { FoldBody } from '../base/Fold';
-import { Icon } from '../base/Icon';
-import { Box } from '../base/primitives';
-import { Touchable } from '../base/Touchable';
 import { useReveal } from '../layout/reveal';
 import { Row } from '../layout/Row';
-import { zoneLook } from '../table/zoneLook';
-import { useTheme } from '../theme/theme';
-import { radius, space } from '../theme/tokens';
 import type { Edit } from './binding';
 import { TierFields } from './TierFields';
-import { TierSummary } from './TierSummary';
+import { TierHead } from './TierHead';
 
 interface Props {
   tier: TierDraft;
+  /** The tier as its summary shows it, which may be a frame behind. */
+  summarized: TierDraft;
   zone: Zone | null;
   labUnit: string;
   feedback: Feedback;
@@ -33,6 +29,7 @@ interface Props {
 
 export const TierCard = memo(function TierCard({
   tier,
+  summarized,
   zone,
   labUnit,
   feedback,
@@ -40,7 +37,6 @@ export const TierCard = memo(function TierCard({
   onOpen,
   edit,
 }: Props): ReactNode {
-  const { colors } = useTheme();
   // Opening one tier closes another, which may pull this one out of view.
   const head = useReveal(Number(open));
   const [removing, setRemoving] = useState(false);
@@ -55,16 +51,13 @@ export const TierCard = memo(function TierCard({
     );
   return (
     <View ref={feedback.target ? undefined : head} collapsable={false} testID="tier-card">
-      <Touchable
-        aria-expanded={open}
-        testID="tier-summary"
+      <TierHead
+        draft={summarized}
+        zone={zone}
+        issues={open ? undefined : feedback.issues}
+        open={open}
         onPress={() => onOpen(open ? null : tier.id)}
-        style={styles.head}
-      >
-        <Box style={[styles.edge, { backgroundColor: colors[zoneLook(zone).fill] }]} />
-        <TierSummary draft={tier} issues={open ? [] : feedback.issues} />
-        <Icon name={open ? 'collapse' : 'expand'} />
-      </Touchable>
+      />
       {open && (
         <FoldBody>
           {(Object.entries(tier.sheetWords) as [TierField, string][]).map(([field, words]) =>
@@ -111,15 +104,4 @@ export const TierCard = memo(function TierCard({
       )}
     </View>
   );
-});
-
-const styles = StyleSheet.create({
-  edge: { alignSelf: 'stretch', width: space.xs, borderRadius: radius.sm },
-  head: {
-    gap: space.md,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-    borderRadius: radius.lg,
-    outlineOffset: -3,
-  },
 });

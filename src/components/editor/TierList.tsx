@@ -16,7 +16,7 @@ export interface TierListProps extends DraftProps {
 
 export function TierList(props: TierListProps): ReactNode {
   const { draft, edit, openTierId, onOpenTier } = props;
-  // A keystroke in the range can change every closed card, so those follow once the character is drawn.
+  // A keystroke can change every card's summary, so those follow once the character is drawn.
   const behind = useAfterPaint(props);
   const zones = new Map(
     zonesOf(behind.preview).map((zone, index) => [behind.preview.tiers[index]?.id, zone]),
@@ -25,14 +25,15 @@ export function TierList(props: TierListProps): ReactNode {
     <RowCard>
       {draft.tiers.map((tier) => {
         const open = tier.id === openTierId;
-        const shown = open ? props : behind;
+        const summarized = behind.draft.tiers.find(({ id }) => id === tier.id) ?? tier;
         return (
           <TierCard
             key={tier.id}
-            tier={shown.draft.tiers.find(({ id }) => id === tier.id) ?? tier}
+            tier={open ? tier : summarized}
+            summarized={summarized}
             zone={zones.get(tier.id) ?? null}
             labUnit={LABS[draft.labType].unit}
-            feedback={feedbackFor(shown.feedback, tier.id)}
+            feedback={feedbackFor((open ? props : behind).feedback, tier.id)}
             open={open}
             onOpen={onOpenTier}
             edit={edit}
