@@ -1,4 +1,4 @@
-// react-native-web's View and Text each set up measuring and touch handling, which a dose card would pay for 30 times.
+// react-native-web's View and Text each set up measuring and touch handling, which these never need.
 import { createContext, useContext, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { cssOf } from './css';
