@@ -49,8 +49,8 @@ async function main(): Promise<void> {
           colorScheme,
           deviceScaleFactor: size === 'phone' ? 2 : 1,
         });
-        // So that two builds can be compared pixel by pixel.
-        await page.clock.setFixedTime('2027-01-01T03:00:00');
+        // So that two builds can be compared pixel by pixel. The clock must run, or no dialog fades in.
+        await page.clock.setSystemTime('2027-01-01T03:00:00');
         const user = userOf(page);
         const visit = (name: string): Promise<void> =>
           shoot(page, `build/screenshots/${size}-${colorScheme}/${name}`, viewport);
