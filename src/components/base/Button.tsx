@@ -45,7 +45,7 @@ export const Button = memoControl(function Button({
   );
 });
 
-/** Keeps a button's place, so that nothing moves when it arrives. */
+/** Keeps the place of a button that is about to arrive. Large text makes the button taller than this. */
 export function ButtonSpace(): ReactNode {
   return <Box style={useStyles().button} />;
 }

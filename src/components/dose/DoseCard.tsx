@@ -12,6 +12,7 @@ import { Text } from '../base/Text';
 import { Inline } from '../layout/Row';
 import { STACK } from '../layout/stack';
 import { zoneLook } from '../table/zoneLook';
+import { useFills } from '../theme/fills';
 import { makeStyles, useTheme } from '../theme/theme';
 import { radius, space, type Tint } from '../theme/tokens';
 import { DoseStep } from './DoseStep';
@@ -25,14 +26,11 @@ const TINT: Record<Severity, Tint> = {
 
 function LabBand({ result }: { result: Adjustment | StopOrder }): ReactNode {
   const { colors } = useTheme();
+  const fills = useFills();
   const styles = useStyles();
   const look = zoneLook(result.zone);
   return (
-    <Inline
-      spread
-      accessible
-      style={[styles.band, { backgroundColor: colors[look.soft], borderColor: colors[look.fill] }]}
-    >
+    <Inline spread accessible style={[styles.band, fills[look.soft], { borderColor: colors[look.fill] }]}>
       <Text strong>{labInWords(result.lab, result.labType)}</Text>
       <Inline>
         <Icon name={look.icon} color={look.ink} size={16} />

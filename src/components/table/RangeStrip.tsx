@@ -10,7 +10,8 @@ import { stripOf, type Stretch, type Strip } from '../../utils/protocol/strip';
 import { signInWords } from '../../utils/wording/bounds';
 import { Box } from '../base/primitives';
 import { Text } from '../base/Text';
-import { makeStyles, useTheme } from '../theme/theme';
+import { useFills } from '../theme/fills';
+import { makeStyles } from '../theme/theme';
 import { space, type ColorName } from '../theme/tokens';
 import { zoneLook } from './zoneLook';
 
@@ -39,7 +40,7 @@ function Label({ at, text, color }: { at: number; text: string; color: ColorName
 }
 
 const Bars = memo(function Bars({ bars, faults }: Pick<Strip, 'bars' | 'faults'>): ReactNode {
-  const { colors } = useTheme();
+  const fills = useFills();
   const styles = useStyles();
   return (
     <>
@@ -49,10 +50,8 @@ const Bars = memo(function Bars({ bars, faults }: Pick<Strip, 'bars' | 'faults'>
           style={[
             styles.bar,
             across(bar),
-            {
-              height: LOWEST_BAR + (TALLEST_BAR - LOWEST_BAR) * bar.rise,
-              backgroundColor: colors[zoneLook(bar.zone).fill],
-            },
+            fills[zoneLook(bar.zone).fill],
+            { height: LOWEST_BAR + (TALLEST_BAR - LOWEST_BAR) * bar.rise },
           ]}
         />
       ))}

@@ -16,11 +16,11 @@ export function useCalculation(
   const { haptics } = useApp().services;
   const settings = useSettings();
   const { input, typing, changedAt } = useStore(patient);
-  const whole = useMemo(
+  const onceTyped = useMemo(
     () => protocol && calculationOf(mode, { protocol, input, settings, now: changedAt }),
     [mode, protocol, input, settings, changedAt],
   );
-  const calculation = whole && typing ? whileTyping(whole, typing) : whole;
+  const calculation = onceTyped && typing ? whileTyping(onceTyped, typing) : onceTyped;
 
   const settled = calculation?.result && typing === null ? spokenResult(calculation.result) : null;
   useAnnouncement(settled);
